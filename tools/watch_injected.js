@@ -1,0 +1,3 @@
+const {watchInjectedScripts} = require('./injected_build');
+
+watchInjectedScripts();
