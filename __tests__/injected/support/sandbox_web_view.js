@@ -1,0 +1,63 @@
+// WebDriver runs one command at a time, so a poll must not hold it for long.
+const POLL_TIMEOUT_MS = 20;
+
+function writeDocument(html) {
+  window.outbox = {messages: [], notify() {}};
+  window.ReactNativeWebView = {
+    postMessage(data) {
+      window.outbox.messages.push(data);
+      window.outbox.notify();
+    },
+  };
+  document.open();
+  document.write(html);
+  document.close();
+}
+
+async function takeMessages(timeoutMs) {
+  const {outbox} = window;
+  if (outbox.messages.length === 0) {
+    await new Promise(resolve => {
+      outbox.notify = resolve;
+      setTimeout(resolve, timeoutMs);
+    });
+  }
+  return outbox.messages.splice(0);
+}
+
+function evaluateSource(source) {
+  // eslint-disable-next-line no-eval
+  window.eval(source);
+}
+
+/**
+ * Makes the browser `page` act as `<WebView source={{html}} onMessage>`, whose
+ * document is about:blank with an opaque origin on both platforms.
+ */
+export function mountWebView(page, {html, onMessage}) {
+  let isMounted = true;
+  let lastInjection = Promise.resolve();
+
+  async function relayMessages() {
+    await page.goto('about:blank');
+    await page.evaluate(writeDocument, html);
+    while (isMounted) {
+      const messages = await page.evaluate(takeMessages, POLL_TIMEOUT_MS);
+      messages.forEach(data => onMessage(data));
+    }
+  }
+  const relay = relayMessages();
+
+  return {
+    injectJavaScript(source) {
+      lastInjection = lastInjection.then(() =>
+        page.evaluate(evaluateSource, source),
+      );
+    },
+    async unmount() {
+      isMounted = false;
+      await relay;
+      await lastInjection;
+    },
+  };
+}
