@@ -24,7 +24,7 @@ const SAMPLE_PAGES = {
       'An icon: [test-user.icon]',
       'A link to [https://example.com another site]',
       'code:hello.js',
-      " console.log('[not a link]');",
+      " console.log('Hello');",
       'table:sizes',
       ' A4\t210\t297',
       ' A5\t148\t210',
