@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@dr.pogodin',
   'lucide-react-native',
+  'mobx[^/]*',
   'uuid',
 ];
 
@@ -18,6 +19,7 @@ const appProject = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testPathIgnorePatterns: [NODE_TESTS],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/device_mocks.js'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

@@ -29,3 +29,8 @@ export function buildMessageSource(origins, message) {
     `window.kaishiBridge?.receiveMessage(${toScriptLiteral(message)});`,
   );
 }
+
+/** Returns source that loads `url` as a new entry of the page's history. */
+export function buildNavigationSource(origins, url) {
+  return guardOrigin(origins, `location.assign(${toScriptLiteral(url)});`);
+}

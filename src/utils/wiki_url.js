@@ -1,6 +1,6 @@
 export const WIKI_ORIGINS = ['https://scrapbox.io', 'https://cosen.se'];
 
-const PROJECT_NAME = /^[a-z\d]([a-z\d-]*[a-z\d])?$/i;
+const PROJECT_NAME = /^[a-z\d]([a-z\d-]{0,200}[a-z\d])?$/i;
 const LOGIN_SEGMENTS = ['login', 'auth'];
 const RESERVED_SEGMENTS = [
   ...LOGIN_SEGMENTS,
@@ -32,6 +32,10 @@ export function parseUrl(text) {
   } catch {
     return null;
   }
+}
+
+export function isWebUrl(text) {
+  return /^https?:$/.test(parseUrl(text)?.protocol);
 }
 
 /** `encodeURIComponent` that accepts lone surrogates and also escapes `!'()*`. */
@@ -93,10 +97,10 @@ function parseWikiPath(pathname) {
  * The `http:` and `www.` forms of an origin in `wikiOrigins` are accepted.
  */
 export function parseWikiUrl(url, wikiOrigins) {
-  const parsedUrl = parseUrl(url);
-  if (!parsedUrl || !/^https?:$/.test(parsedUrl.protocol)) {
+  if (!isWebUrl(url)) {
     return null;
   }
+  const parsedUrl = parseUrl(url);
   const host = parsedUrl.host.toLowerCase().replace(/^www\./, '');
   if (!wikiOrigins.some(origin => origin.endsWith(`://${host}`))) {
     return null;

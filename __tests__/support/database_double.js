@@ -1,0 +1,59 @@
+// An in-memory AsyncStorage whose reads and writes can be made to fail.
+const databases = new Map();
+
+export const databaseFaults = {};
+
+export function resetDatabases() {
+  databases.clear();
+  Object.assign(databaseFaults, {
+    failsToOpen: false,
+    failsToWrite: false,
+    unreadableKeys: [],
+  });
+}
+
+/** Returns the `Map` of stored strings. */
+export function getDatabase(name = 'kaishi') {
+  if (!databases.has(name)) {
+    databases.set(name, new Map());
+  }
+  return databases.get(name);
+}
+
+export function storeValue(key, value, databaseName) {
+  getDatabase(databaseName).set(key, JSON.stringify({schemaVersion: 1, value}));
+}
+
+function throwIf(condition, message) {
+  if (condition) {
+    throw new Error(message);
+  }
+}
+
+export function createAsyncStorage(name) {
+  const texts = getDatabase(name);
+  function readText(key) {
+    throwIf(databaseFaults.unreadableKeys.includes(key), `Row too big: ${key}`);
+    return texts.get(key) ?? null;
+  }
+  async function writeTexts(applyWrite) {
+    throwIf(databaseFaults.failsToWrite, 'The disk is full');
+    applyWrite();
+  }
+  return {
+    async getAllKeys() {
+      throwIf(databaseFaults.failsToOpen, 'Cannot open the database');
+      return [...texts.keys()];
+    },
+    getItem: async key => readText(key),
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, readText(key)])),
+    setMany: entries =>
+      writeTexts(() =>
+        Object.entries(entries).forEach(([key, text]) => texts.set(key, text)),
+      ),
+    removeMany: keys =>
+      writeTexts(() => keys.forEach(key => texts.delete(key))),
+    clear: () => writeTexts(() => texts.clear()),
+  };
+}

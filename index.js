@@ -1,0 +1,6 @@
+import {registerApp} from './src';
+import {createServices} from './src/api/services';
+
+const services = createServices();
+
+registerApp(() => services);

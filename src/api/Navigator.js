@@ -1,0 +1,43 @@
+import {
+  CommonActions,
+  StackActions,
+  createNavigationContainerRef,
+} from '@react-navigation/native';
+import {SheetManager} from 'react-native-actions-sheet';
+
+/** Lets stores open screens and sheets. */
+export class Navigator {
+  containerRef = createNavigationContainerRef();
+  #deferredActions = [];
+
+  /** The container's `onReady`. A launch link is handled before it mounts. */
+  handleReady = () => {
+    this.#deferredActions.splice(0).forEach(this.#dispatchAction);
+  };
+
+  /** Opens a screen above the current one, or returns to it if it is open. */
+  showScreen(name, params) {
+    SheetManager.hideAll();
+    this.#dispatchAction(CommonActions.navigate(name, params, {pop: true}));
+  }
+
+  /** Closes everything above the editor. A form with changes asks first. */
+  showEditor() {
+    SheetManager.hideAll();
+    this.#dispatchAction(StackActions.popTo('Editor'));
+  }
+
+  /** Resolves with the user's choice, or undefined if the sheet is dismissed. */
+  async showSheet(sheetId, payload) {
+    const result = await SheetManager.show(sheetId, {payload});
+    return result?.choice;
+  }
+
+  #dispatchAction = action => {
+    if (this.containerRef.isReady()) {
+      this.containerRef.dispatch(action);
+    } else {
+      this.#deferredActions.push(action);
+    }
+  };
+}

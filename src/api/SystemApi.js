@@ -1,0 +1,71 @@
+import {Alert, AppState, Linking, Platform, Share} from 'react-native';
+import Clipboard from '@react-native-clipboard/clipboard';
+import Toast from 'react-native-simple-toast';
+
+/** The services of the OS that React Native and its libraries expose. */
+export class SystemApi {
+  readClipboard() {
+    return Clipboard.getString();
+  }
+
+  writeClipboard(text) {
+    Clipboard.setString(text);
+  }
+
+  showToast(message) {
+    // The keyboard would cover a toast at the bottom edge.
+    Toast.showWithGravity(message, Toast.LONG, Toast.CENTER);
+  }
+
+  /** Resolves true if the user presses `confirmLabel`. */
+  askConfirmation({title, message, confirmLabel, cancelLabel, isDestructive}) {
+    return new Promise(resolve => {
+      const buttons = [
+        {text: cancelLabel, style: 'cancel', onPress: () => resolve(false)},
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ];
+      Alert.alert(title, message, buttons, {
+        cancelable: true,
+        onDismiss: () => resolve(false),
+      });
+    });
+  }
+
+  shareUrl(url) {
+    // Android ignores the `url` field.
+    return Share.share(Platform.OS === 'ios' ? {url} : {message: url});
+  }
+
+  openUrl(url) {
+    return Linking.openURL(url);
+  }
+
+  openSettings() {
+    return Linking.openSettings();
+  }
+
+  getInitialUrl() {
+    return Linking.getInitialURL();
+  }
+
+  addUrlListener(listener) {
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  }
+
+  /** Calls `listener` when the app enters `appState`: active or background. */
+  addAppStateListener(appState, listener) {
+    const subscription = AppState.addEventListener('change', nextState => {
+      if (nextState === appState) {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  }
+}

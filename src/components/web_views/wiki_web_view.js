@@ -1,0 +1,63 @@
+import {View} from 'react-native';
+import {observer} from 'mobx-react';
+import {WebView} from 'react-native-webview';
+import {useStore} from '../hooks/use_store';
+import {createStyleHook} from '../hooks/use_theme';
+import {getBridgeProps} from './bridge_props';
+
+// The library's own loading view is opaque white in both themes.
+function renderNothing() {
+  return null;
+}
+
+export const WikiWebView = observer(function WikiWebView() {
+  const {settings, webLinks, wikiNavigation, wikiView} = useStore();
+  const styles = useStyles();
+  const {source} = wikiView;
+  if (!source) {
+    return null;
+  }
+
+  function handleError(event) {
+    // This replaces the library's error view with `FailureView`.
+    event.preventDefault();
+    wikiView.handleLoadError(event.nativeEvent);
+  }
+
+  return (
+    <View aria-hidden={wikiView.failure !== null} style={styles.container}>
+      <WebView
+        key={source.key}
+        {...getBridgeProps(wikiView.bridge, settings.userAgent)}
+        source={{uri: source.uri}}
+        style={wikiView.hasLoadedDocument ? null : styles.beforeFirstLoad}
+        renderLoading={renderNothing}
+        pullToRefreshEnabled={!wikiView.mayHaveUnsavedEdits}
+        hideKeyboardAccessoryView
+        keyboardDisplayRequiresUserAction={false}
+        decelerationRate="normal"
+        allowsInlineMediaPlayback
+        allowsFullscreenVideo
+        // A preview loads the link, and the wiki writes a link's `body` on load.
+        allowsLinkPreview={false}
+        onShouldStartLoadWithRequest={webLinks.shouldStartLoad}
+        onOpenWindow={event => webLinks.followLink(event.nativeEvent.targetUrl)}
+        onNavigationStateChange={wikiView.handleNavigationState}
+        onLoadProgress={event =>
+          wikiView.setLoadProgress(event.nativeEvent.progress)
+        }
+        onLoadEnd={event => wikiView.handleLoadEnd(event.nativeEvent)}
+        onError={handleError}
+        onHttpError={event => wikiView.handleHttpError(event.nativeEvent)}
+        onContentProcessDidTerminate={() => wikiNavigation.recoverPage()}
+        onRenderProcessGone={() => wikiNavigation.recoverPage()}
+      />
+    </View>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  container: {flex: 1},
+  // A page with no background of its own needs the default white afterwards.
+  beforeFirstLoad: {backgroundColor: colors.background},
+}));

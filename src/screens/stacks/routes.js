@@ -1,0 +1,39 @@
+import {NewPageScreen} from '../pages/NewPage';
+import {PinFormScreen} from '../pinboard/PinForm';
+import {PinboardScreen} from '../pinboard/Pinboard';
+import {AboutScreen} from '../settings/About';
+import {PhraseFormScreen} from '../settings/PhraseForm';
+import {PhrasesScreen} from '../settings/Phrases';
+import {ProjectScreen} from '../settings/Project';
+import {SettingsScreen} from '../settings/Settings';
+import {SnippetFormScreen} from '../settings/SnippetForm';
+import {SnippetsScreen} from '../settings/Snippets';
+import {TemplateFormScreen} from '../settings/TemplateForm';
+import {TemplatesScreen} from '../settings/Templates';
+import {ToolButtonsScreen} from '../settings/ToolButtons';
+
+function defineCard(component, titleKey) {
+  return {component, titleKey, isModal: false};
+}
+
+// On iOS a card cannot be pushed above a modal, so whatever a modal opens is one too.
+function defineModal(component, titleKey) {
+  return {component, titleKey, isModal: true};
+}
+
+/** The screens that open above the editor, by route name. */
+export const ROUTES = {
+  About: defineCard(AboutScreen, 'about.title'),
+  NewPage: defineModal(NewPageScreen, 'newPage.title'),
+  PhraseForm: defineCard(PhraseFormScreen, 'phrases.formTitle'),
+  Phrases: defineCard(PhrasesScreen, 'phrases.title'),
+  PinForm: defineModal(PinFormScreen, 'pinboard.formTitle'),
+  Pinboard: defineModal(PinboardScreen, 'pinboard.title'),
+  Project: defineCard(ProjectScreen, 'project.title'),
+  Settings: defineCard(SettingsScreen, 'settings.title'),
+  SnippetForm: defineCard(SnippetFormScreen, 'snippets.formTitle'),
+  Snippets: defineCard(SnippetsScreen, 'snippets.title'),
+  TemplateForm: defineCard(TemplateFormScreen, 'templates.formTitle'),
+  Templates: defineCard(TemplatesScreen, 'templates.title'),
+  ToolButtons: defineCard(ToolButtonsScreen, 'toolButtons.title'),
+};

@@ -1,0 +1,50 @@
+import {reaction} from 'mobx';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+
+const NO_MATCHES = {matchIndex: -1, matchCount: 0};
+
+export const Find = types
+  .model('Find')
+  .volatile(() => ({isOpen: false, query: '', result: NO_MATCHES}))
+  .actions(self => {
+    const {wikiBridge} = getEnv(self);
+
+    const requestResult = flow(function* (type, payload) {
+      try {
+        self.result = yield wikiBridge.sendRequest(type, payload);
+      } catch (error) {
+        getRoot(self).toasts.showError(error);
+      }
+    });
+
+    return {
+      openFind() {
+        self.isOpen = true;
+      },
+      closeFind() {
+        if (self.isOpen) {
+          self.isOpen = false;
+          self.query = '';
+          self.result = NO_MATCHES;
+          getRoot(self).wikiView.notifyPage('clearFind');
+        }
+      },
+      setQuery(query) {
+        self.query = query;
+        return requestResult('findText', {query});
+      },
+      stepMatch(step) {
+        return requestResult('stepFind', {step});
+      },
+      setResult(result) {
+        self.result = result;
+      },
+      startSubscriptions() {
+        const {wikiView} = getRoot(self);
+        return [
+          wikiBridge.addListener('findChanged', self.setResult),
+          reaction(() => wikiView.page?.pageId, self.closeFind),
+        ];
+      },
+    };
+  });

@@ -1,0 +1,132 @@
+import {reaction} from 'mobx';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {t} from '../locales';
+import {buildAppLink} from '../utils/app_link';
+import {getPageKey} from '../utils/page_title';
+import {createSerialQueue} from '../utils/serial_queue';
+import {IndexedPage} from './models/IndexedPage';
+import {createTimestamp} from './models/field_types';
+import {loadSnapshots, observeSnapshots} from './snapshots';
+
+const MAX_PAGE_COUNT = 2000;
+
+function buildSearchEntry({project, title}) {
+  const url = buildAppLink({action: 'open', project, page: title});
+  return {url, title, project};
+}
+
+/** The titles of recently opened pages, mirrored into the OS's search index. */
+export const PageIndex = types
+  .model('PageIndex', {pagesByKey: types.map(IndexedPage)})
+  .views(self => ({
+    /** Returns the pages in ascending order of the timestamp `fieldName`. */
+    sortPages(fieldName) {
+      return [...self.pagesByKey.values()].sort((left, right) =>
+        left[fieldName] < right[fieldName] ? -1 : 1,
+      );
+    },
+    get recentPages() {
+      return self.sortPages('lastOpenedAt').reverse();
+    },
+    findPage(page) {
+      return self.pagesByKey.get(getPageKey(page));
+    },
+  }))
+  .actions(self => {
+    const {nativeApi, pageIndexStorage} = getEnv(self);
+    const enqueueUpdate = createSerialQueue();
+    let loadPromise = null;
+
+    function reportFailure() {
+      getRoot(self).toasts.showMessage(t('errors.indexFailed'));
+    }
+
+    function updateSystemIndex(applyUpdate) {
+      enqueueUpdate(applyUpdate).catch(reportFailure);
+    }
+
+    function addToSystemIndex(pages) {
+      if (getRoot(self).settings.indexSpotlight) {
+        updateSystemIndex(() =>
+          nativeApi.indexPages(pages.map(buildSearchEntry)),
+        );
+      }
+    }
+
+    async function readPages() {
+      const nodes = {indexedPages: self.pagesByKey};
+      const {unreadableCount} = await loadSnapshots(pageIndexStorage, nodes);
+      getRoot(self).persistence.reportUnreadable(unreadableCount);
+      observeSnapshots(pageIndexStorage, nodes, () =>
+        pageIndexStorage.flushValues().catch(reportFailure),
+      );
+    }
+
+    return {
+      /** Reads the stored pages on first use, which is after start-up. */
+      loadPages() {
+        loadPromise ??= readPages().catch(reportFailure);
+        return loadPromise;
+      },
+      putPage(indexedPage) {
+        const {title, project} = self.findPage(indexedPage) ?? indexedPage;
+        // The OS identifies an entry by its URL, in which case matters.
+        if (title !== indexedPage.title || project !== indexedPage.project) {
+          self.removePage(indexedPage);
+        }
+        self.pagesByKey.set(getPageKey(indexedPage), indexedPage);
+        addToSystemIndex([indexedPage]);
+      },
+      recordOpening({project, title}) {
+        const now = createTimestamp();
+        self.putPage({project, title, lastOpenedAt: now, lastCheckedAt: now});
+        if (self.pagesByKey.size > MAX_PAGE_COUNT) {
+          self.recentPages.slice(MAX_PAGE_COUNT).forEach(self.removePage);
+        }
+      },
+      recordCheck(page) {
+        const indexedPage = self.findPage(page);
+        if (indexedPage) {
+          self.pagesByKey.set(getPageKey(page), {
+            ...indexedPage,
+            lastCheckedAt: createTimestamp(),
+          });
+        }
+      },
+      removePage(page) {
+        const indexedPage = self.findPage(page);
+        if (indexedPage) {
+          self.pagesByKey.delete(getPageKey(page));
+          const {url} = buildSearchEntry(indexedPage);
+          updateSystemIndex(() => nativeApi.removeIndexedPages([url]));
+        }
+      },
+      renamePage(page, newTitle) {
+        const indexedPage = self.findPage(page);
+        if (indexedPage) {
+          self.removePage(page);
+          self.putPage({...indexedPage, title: newTitle});
+        }
+      },
+      clearPages: flow(function* () {
+        yield self.loadPages();
+        self.pagesByKey.clear();
+        yield enqueueUpdate(() => nativeApi.removeAllIndexedPages());
+        yield pageIndexStorage.clearValues();
+      }),
+      applyIndexSetting: flow(function* (isEnabled) {
+        yield self.loadPages();
+        if (isEnabled) {
+          addToSystemIndex(self.recentPages);
+        } else {
+          updateSystemIndex(() => nativeApi.removeAllIndexedPages());
+        }
+      }),
+      startSubscriptions() {
+        const {settings} = getRoot(self);
+        return [
+          reaction(() => settings.indexSpotlight, self.applyIndexSetting),
+        ];
+      },
+    };
+  });
