@@ -1,4 +1,5 @@
-import {buildFailure, setUpSandbox} from './support/sandbox';
+import {SANDBOX_HTML} from '../../src/api/sandbox_source';
+import {buildFailure, createSandbox, setUpSandbox} from './support/sandbox';
 
 const TIMEOUT_FAILURE = buildFailure(
   'The script did not finish within 3000 ms',
@@ -29,6 +30,14 @@ describe('errors', () => {
     [
       'a long promise chain',
       '(async () => { for (let i = 0; i < 1000; i++) await null; fail(); })()',
+    ],
+    [
+      'a promise callback after a busy timer',
+      `setTimeout(() => {
+         clearTimeout(setTimeout(fail));
+         for (const end = Date.now() + 20; Date.now() < end; );
+         Promise.resolve().then(fail);
+       })`,
     ],
     ['a clipboard callback', 'porter.readClipboard().then(fail)'],
     ['a microtask', 'queueMicrotask(fail)'],
@@ -114,5 +123,56 @@ describe('timeout', () => {
     await runAfterInsert('while (true) {}');
     const {effects} = await sandbox.runScript("porter.insert('next')");
     expect(effects).toEqual([{type: 'insert', text: 'next'}]);
+  });
+
+  test('terminates the Worker of an endless loop', async () => {
+    await sandbox.runScript('');
+    await sandbox.page.evaluate(() => {
+      window.workers = [];
+      window.Worker = class extends Worker {
+        constructor(url) {
+          super(url);
+          window.workers.push(this);
+        }
+        terminate() {
+          super.terminate();
+          this.isTerminated = true;
+        }
+      };
+    });
+    await sandbox.runScript('while (true) {}');
+    // Messages arrive in order, so this run follows the request to stop.
+    await sandbox.runScript('');
+    expect(
+      await sandbox.page.evaluate(() => window.workers[0].isTerminated),
+    ).toBe(true);
+  });
+});
+
+describe('hidden document', () => {
+  async function runInDocument(html) {
+    const otherSandbox = createSandbox(sandbox.page, html);
+    return otherSandbox.runScript('return 1').finally(otherSandbox.close);
+  }
+
+  test('is recreated if it stops answering', async () => {
+    await sandbox.runScript('');
+    await sandbox.page.evaluate(() => delete window.kaishiSandbox);
+    expect((await sandbox.runScript('return 1')).value).toBe('1');
+  });
+
+  test('starts a Worker in an engine that ignores worker-src', async () => {
+    const html = SANDBOX_HTML.replace('worker-src blob:', '');
+    expect((await runInDocument(html)).value).toBe('1');
+  });
+
+  test('reports a Worker that cannot start', async () => {
+    const html = SANDBOX_HTML.replace('worker-src blob:', "worker-src 'none'");
+    expect(await runInDocument(html)).toEqual(
+      buildFailure(
+        expect.stringMatching(/^The Worker failed/),
+        'sandboxFailed',
+      ),
+    );
   });
 });
