@@ -20,11 +20,14 @@ export const DEFAULT_IMAGE = {
   bytesPerPixel: 0.01,
 };
 
+export function getByteCount({width, height, bytesPerPixel}) {
+  return Math.round(width * height * bytesPerPixel);
+}
+
 /** Returns the file size in bytes. */
 export function writeImageFile(path, image) {
   const header = Buffer.from(`${JSON.stringify(image)}\n`);
-  const size = Math.round(image.width * image.height * image.bytesPerPixel);
-  const padding = randomBytes(Math.max(0, size - header.length));
+  const padding = randomBytes(Math.max(0, getByteCount(image) - header.length));
   mkdirSync(dirname(path), {recursive: true});
   writeFileSync(path, Buffer.concat([header, padding]));
   return header.length + padding.length;

@@ -1,5 +1,6 @@
 // Doubles of react-native-image-picker 8.3 and react-native-image-crop-picker
-// 0.52. They write the files that the native code writes on `Platform.OS`.
+// 0.52 with its patch. They write the files that the native code writes on
+// `Platform.OS`.
 import {randomUUID} from 'node:crypto';
 import {Platform} from 'react-native';
 import {
@@ -8,7 +9,12 @@ import {
   listDeviceFiles,
   removeDeviceFiles,
 } from './file_system';
-import {DEFAULT_IMAGE, readImageFile, writeImageFile} from './image_file';
+import {
+  DEFAULT_IMAGE,
+  getByteCount,
+  readImageFile,
+  writeImageFile,
+} from './image_file';
 
 export {fileSystemDouble};
 
@@ -41,7 +47,7 @@ export const photoLibrary = {
   setSelection(selection) {
     state.selection = selection;
   },
-  /** Gives every crop this file size, whatever its pixel count. */
+  /** Gives every crop this file size, whatever its pixel count and limits. */
   setCropByteCount(byteCount) {
     state.cropByteCount = byteCount;
   },
@@ -110,11 +116,21 @@ function resizeImage(image, {width, height}) {
 
 // Scales `size` up or down until it touches `bounds`.
 function fitSize(size, bounds) {
-  const width = Math.floor((size.width * bounds.height) / size.height);
-  const height = Math.floor((size.height * bounds.width) / size.width);
+  const width = Math.round((size.width * bounds.height) / size.height);
+  const height = Math.round((size.height * bounds.width) / size.width);
   return height < bounds.height
     ? {width: bounds.width, height}
     : {width, height: bounds.height};
+}
+
+function limitByteCount(image, maxBytes = Infinity) {
+  const byteCount = getByteCount(image);
+  if (byteCount <= maxBytes) {
+    return image;
+  }
+  const scale = 0.9 * Math.sqrt(maxBytes / byteCount);
+  const edge = Math.floor(Math.max(image.width, image.height) * scale);
+  return resizeImage(image, fitSize(image, {width: edge, height: edge}));
 }
 
 // Encoding from a bitmap drops the GPS tags.
@@ -181,6 +197,7 @@ function compressImage({image, path, options, byteCount = null}) {
     output = encodeImage(
       isInBounds ? image : resizeImage(image, fitSize(image, bounds)),
     );
+    output = limitByteCount(output, options.compressImageMaxBytes);
     outputPath = isIos() ? createCropperPath() : createPicturesPath();
   }
   const {width, height, format} = output;
@@ -232,36 +249,26 @@ async function openCamera(options) {
   return compressImage({...capture, options});
 }
 
-function cropToSelection(source, aspectRatio) {
+function cropToSelection(source, {width, height}) {
+  const aspectRatio = width > 0 && height > 0 ? {width, height} : source;
   const selection = state.selection ?? fitSize(aspectRatio, source);
   return {...source, ...selection, isExifRotated: false, format: 'jpeg'};
 }
 
 function cropOnIos(source, {width = 200, height = 200}) {
-  const image = cropToSelection(source, {width, height});
-  return {image: resizeImage(image, fitSize(image, {width, height}))};
+  return {image: cropToSelection(source, {width, height})};
 }
 
-function cropOnAndroid(source, {width, height}) {
-  const hasSize = width > 0 && height > 0;
-  let image = cropToSelection(source, hasSize ? {width, height} : source);
+function cropOnAndroid(source, options) {
+  let image = cropToSelection(source, options);
   if (image.width === source.width && image.height === source.height) {
     // uCrop copies the file, with its EXIF orientation.
     image = source;
   } else if (!['jpeg', 'png'].includes(source.format)) {
     throw createError('E_NO_IMAGE_DATA_FOUND');
   }
-  let path = createCropperPath();
+  const path = createCropperPath();
   writeImageFile(path, image);
-  if (hasSize) {
-    // The size is applied to the stored pixels, whatever their aspect ratio.
-    const displayedSize = image.isExifRotated
-      ? {width: height, height: width}
-      : {width, height};
-    image = encodeImage(resizeImage(image, displayedSize));
-    path = createPicturesPath();
-    writeImageFile(path, image);
-  }
   return {image, path};
 }
 

@@ -9,14 +9,8 @@ import {Platform} from 'react-native';
 import CropPicker from 'react-native-image-crop-picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {AppError} from '../utils/app_error';
-import {
-  MAX_IMAGE_BYTES,
-  MAX_IMAGE_EDGE,
-  buildCropOptions,
-  findCropCorrection,
-} from '../utils/image_crop';
+import {MAX_IMAGE_BYTES, buildCropOptions} from '../utils/image_crop';
 
-const MAX_CROP_ATTEMPTS = 3;
 const IOS_DISMISS_ANIMATION_MS = 500;
 
 // Any other code of image-crop-picker maps to `imageUnreadable`.
@@ -129,10 +123,10 @@ function openCamera() {
   );
 }
 
-function openCropper(image, {preset, maxEdge}, labels) {
+function openCropper(image, preset, labels) {
   return getCropPickerResult(
     CropPicker.openCropper({
-      ...buildCropOptions({image, preset, maxEdge, platform: Platform.OS}),
+      ...buildCropOptions(preset),
       path: image.uri,
       mediaType: 'photo',
       cropperToolbarTitle: labels.title,
@@ -164,37 +158,22 @@ export class ImagePicker {
 
   /**
    * Resolves to `{uri, mime, size}`, a JPEG without GPS tags, or to null when
-   * cancelled. `labels` is `{title, confirm, cancel, retryTitle?}`.
-   *
-   * Neither library can resize a file without showing its screen. After an
-   * unusable result, the cropper therefore opens again under `retryTitle`.
+   * cancelled. The JPEG has the selection's pixel size, downscaled only to meet
+   * the limits in image_crop.js. `labels` is `{title, confirm, cancel}`.
    */
   async cropImage(image, preset, labels) {
-    let settings = {preset, maxEdge: MAX_IMAGE_EDGE};
-    let {title} = labels;
-    for (let attempt = 0; attempt < MAX_CROP_ATTEMPTS; attempt++) {
-      const crop = await this.retainResult(
-        openCropper(image, settings, {...labels, title}),
-      );
-      if (crop === null) {
-        return null;
-      }
-      const correction = findCropCorrection({
-        crop,
-        preset: settings.preset,
-        platform: Platform.OS,
-      });
-      if (correction === null) {
-        return {uri: crop.uri, mime: crop.mime, size: crop.size};
-      }
-      await this.removeImage(crop);
-      settings = correction;
-      title = labels.retryTitle ?? title;
+    const crop = await this.retainResult(openCropper(image, preset, labels));
+    if (crop === null) {
+      return null;
     }
-    throw new AppError(
-      'imageTooLarge',
-      `Crop exceeds ${MAX_IMAGE_BYTES} bytes after ${MAX_CROP_ATTEMPTS} attempts`,
-    );
+    if (crop.size > MAX_IMAGE_BYTES) {
+      await this.removeImage(crop);
+      throw new AppError(
+        'imageTooLarge',
+        `Crop size is ${crop.size} bytes; the maximum is ${MAX_IMAGE_BYTES}`,
+      );
+    }
+    return {uri: crop.uri, mime: crop.mime, size: crop.size};
   }
 
   /** Never rejects. Ignores null and any file that the libraries did not write. */
