@@ -52,6 +52,13 @@ describe('mouse', () => {
     expect(await dispatchClick(tab, 100, 0)).toMatchObject({line: 0});
   });
 
+  test('a touch tap sets the caret and the focus', async () => {
+    const tab = await openPage(['Title', 'one'], {hasTouch: true});
+    await tab.locateLine(1).tap();
+    await tab.page.waitForSelector('#text-input:focus');
+    expect(await tab.getCaret()).toEqual({line: 1, char: 3});
+  });
+
   test('dragging selects', async () => {
     const tab = await openPage(['Title', 'one', 'two']);
     await tab.locateLine(1).dragTo(tab.locateLine(2));

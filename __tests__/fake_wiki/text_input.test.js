@@ -79,6 +79,15 @@ describe('deletion', () => {
     expect(await tab.getTexts()).toEqual(['Title', 'a']);
   });
 
+  test('a deletion that arrives only as beforeinput is applied', async () => {
+    const tab = await editLine('ab', 2);
+    await tab.page.locator('#text-input').evaluate(textarea => {
+      const init = {bubbles: true, inputType: 'deleteContentBackward'};
+      textarea.dispatchEvent(new InputEvent('beforeinput', init));
+    });
+    expect(await tab.getTexts()).toEqual(['Title', 'a']);
+  });
+
   test('Delete removes a selection across lines', async () => {
     const tab = await openPage(['Title', 'ab', 'cd']);
     await tab.setCaret(1, 1);

@@ -31,9 +31,11 @@ export function setUpBrowser(wiki) {
 
   async function createTab({
     isGuest = false,
+    hasTouch = false,
     userAgent = USER_AGENTS.linux,
   } = {}) {
     const context = await browser.newContext({
+      hasTouch,
       userAgent,
       viewport: {width: 390, height: 640},
     });

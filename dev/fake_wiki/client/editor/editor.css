@@ -11,6 +11,8 @@
 }
 
 .line {
+  /* Unchanged lines then reuse their paint, which matters on long pages. */
+  contain: content;
   overflow-wrap: anywhere;
   white-space: break-spaces;
 }

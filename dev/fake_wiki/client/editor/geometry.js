@@ -4,9 +4,7 @@
 function measureSpans(lineElement) {
   return Array.from(lineElement.querySelectorAll('.char-index'), span => {
     const indexes = span.className.match(/\d+/g).map(Number);
-    // WebKit gives the first span of a wrapped row an empty box on the row above.
-    const {left, right, top, bottom} =
-      [...span.getClientRects()].at(-1) ?? span.getBoundingClientRect();
+    const {left, right, top, bottom} = span.getBoundingClientRect();
     return {
       left,
       right,
