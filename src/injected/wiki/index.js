@@ -5,6 +5,7 @@ import {watchFindPage} from './find/find_session';
 import {watchHardwareKeys} from './hardware_keys';
 import {watchLinks} from './links';
 import {postReply, serializeError, setToken} from './messenger';
+import {watchPageDeletion} from './page_deletion';
 import {watchPageState} from './page_state';
 import {watchPullGesture} from './pull_gesture';
 import {handleRequest} from './request_handlers';
@@ -32,6 +33,7 @@ export function startBridge({token, origins, detectsPull}) {
   watchFindPage();
   watchHardwareKeys();
   watchLinks();
+  watchPageDeletion();
   watchViewportSize();
   if (detectsPull) {
     watchPullGesture();

@@ -1,5 +1,6 @@
 // Reads the part of the state that the wiki decides. Never reads `Page.lines`.
 import {parseWikiUrl} from '../../utils/wiki_url';
+import {isPageDeleted} from './page_deletion';
 import {
   getLayout,
   getPageId,
@@ -44,6 +45,10 @@ function isEditorElement(element) {
   );
 }
 
+function readPersistence() {
+  return isPageLayout() ? isPagePersistent() && !isPageDeleted() : null;
+}
+
 export function readSiteState() {
   updateHooks();
   // A page id would invite edits before they can work.
@@ -55,7 +60,7 @@ export function readSiteState() {
     project: readValue(getProjectName),
     title: readValue(getPageTitle),
     pageId: readValue(getPageId),
-    isPersistent: isPageLayout() ? readValue(isPagePersistent) : null,
+    isPersistent: readValue(readPersistence),
     hasFocus: isEditorElement(document.activeElement),
     userName: readValue(getUserName),
   };

@@ -20,6 +20,8 @@ import {revealRect} from './viewport';
 
 // The wiki renders after each key, so a longer distance is faster by mouse.
 const MAX_ARROW_DISTANCE = 20;
+// Keeps the page responsive if the wiki ignores the mouse.
+const MAX_ARROW_PRESSES = 300;
 const MAX_MOUSE_PRESSES = 3;
 const FOCUS_TIMEOUT_MS = 150;
 
@@ -34,7 +36,12 @@ export function canType() {
 async function waitForFocus() {
   // The wiki focuses its textarea a frame after a press. Doing so first would
   // focus it while it is read-only, and iOS would show no keyboard.
-  if (!(await waitForEditor(canType, FOCUS_TIMEOUT_MS))) {
+  let hasFramePassed = false;
+  requestAnimationFrame(() => {
+    hasFramePassed = true;
+  });
+  await waitForEditor(() => hasFramePassed && canType(), FOCUS_TIMEOUT_MS);
+  if (!canType()) {
     getTextInput()?.focus({preventScroll: true});
     await waitForEditor(canType, FOCUS_TIMEOUT_MS);
   }
@@ -92,13 +99,13 @@ async function pressMouseAt(page, target, extendsSelection) {
   return true;
 }
 
-async function approachByMouse(page, target, extendsSelection) {
+async function approachByMouse(page, target, {extendsSelection, maxDistance}) {
   const isNear = () => {
     const {head} = getSelectionPoints();
     return (
       canType() &&
       (extendsSelection || isSelected(head, head)) &&
-      estimateDistance(page.lines, target) <= MAX_ARROW_DISTANCE
+      estimateDistance(page.lines, target) <= maxDistance
     );
   };
   // The first press reveals the line's source text, which moves its characters.
@@ -118,11 +125,12 @@ async function approachByMouse(page, target, extendsSelection) {
 function pressArrowsWhile(getOrder, [backward, forward], extendsSelection) {
   let {head} = getSelectionPoints();
   const sign = Math.sign(getOrder(head));
-  while (sign !== 0 && Math.sign(getOrder(head)) === sign) {
+  for (let count = 0; sign !== 0 && count < MAX_ARROW_PRESSES; count++) {
     const previousHead = head;
     pressArrowKey(sign > 0 ? backward : forward, extendsSelection);
     head = getSelectionPoints().head;
-    if (Math.sign(comparePoints(previousHead, head)) !== sign) {
+    const hasAdvanced = Math.sign(comparePoints(previousHead, head)) === sign;
+    if (!hasAdvanced || Math.sign(getOrder(head)) !== sign) {
       return;
     }
   }
@@ -143,10 +151,16 @@ function approachByKeys(page, target, extendsSelection) {
 
 async function moveHead(page, target, {extendsSelection, usesMouse = true}) {
   if (usesMouse) {
-    await approachByMouse(page, target, extendsSelection);
+    const maxDistance = MAX_ARROW_DISTANCE;
+    await approachByMouse(page, target, {extendsSelection, maxDistance});
   }
-  if (getPageId() === page.id) {
-    approachByKeys(page, target, extendsSelection);
+  if (getPageId() !== page.id) {
+    return;
+  }
+  approachByKeys(page, target, extendsSelection);
+  if (usesMouse && canType()) {
+    // This presses the mouse only if the wiki ignored the keys.
+    await approachByMouse(page, target, {extendsSelection, maxDistance: 0});
   }
 }
 

@@ -32,6 +32,12 @@ export function hasPageTitle(title) {
   return pageTitle !== null && getTitleKey(pageTitle) === getTitleKey(title);
 }
 
+/** Expensive in a large project. The list loads late and can be incomplete. */
+export function isTitleListed(title) {
+  const pages = readOptional(api => api.Project.pages) ?? [];
+  return pages.some(page => page.exists && page.title === title);
+}
+
 function hasRequiredMembers(api) {
   return (
     typeof api.on === 'function' &&

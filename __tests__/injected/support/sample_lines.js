@@ -1,0 +1,3 @@
+export function createNumberedLines(lineCount) {
+  return Array.from({length: lineCount}, (_, index) => `line ${index + 1}`);
+}
