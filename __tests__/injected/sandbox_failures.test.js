@@ -127,7 +127,7 @@ describe('timeout', () => {
 
   test('terminates the Worker of an endless loop', async () => {
     await sandbox.runScript('');
-    await sandbox.page.evaluate(() => {
+    await sandbox.browser.evaluate(() => {
       window.workers = [];
       window.Worker = class extends Worker {
         constructor(url) {
@@ -144,20 +144,20 @@ describe('timeout', () => {
     // Messages arrive in order, so this run follows the request to stop.
     await sandbox.runScript('');
     expect(
-      await sandbox.page.evaluate(() => window.workers[0].isTerminated),
+      await sandbox.browser.evaluate(() => window.workers[0].isTerminated),
     ).toBe(true);
   });
 });
 
 describe('hidden document', () => {
   async function runInDocument(html) {
-    const otherSandbox = createSandbox(sandbox.page, html);
+    const otherSandbox = createSandbox(sandbox.browser, html);
     return otherSandbox.runScript('return 1').finally(otherSandbox.close);
   }
 
   test('is recreated if it stops answering', async () => {
     await sandbox.runScript('');
-    await sandbox.page.evaluate(() => delete window.kaishiSandbox);
+    await sandbox.browser.evaluate(() => delete window.kaishiSandbox);
     expect((await sandbox.runScript('return 1')).value).toBe('1');
   });
 

@@ -19,7 +19,10 @@ const REQUEST_STATEMENTS = {
   EventSource: 'await waitForError(new EventSource(url))',
   importScripts: 'importScripts(url)',
   'import()': 'await import(url)',
-  FontFace: "await new FontFace('name', 'url(' + url + ')').load()",
+  // WebKit does not request this font even in the control.
+  ...(global.browserEngine !== 'webkit' && {
+    FontFace: "await new FontFace('name', 'url(' + url + ')').load()",
+  }),
   'a nested Worker': `
     const source = 'fetch("' + url + '").catch(() => {}).then(() => postMessage(0))';
     const worker = new Worker(URL.createObjectURL(new Blob([source])));
@@ -62,7 +65,7 @@ describe.each(Object.entries(REQUEST_STATEMENTS))('%s', (_name, statement) => {
   });
 
   test('reaches it in a control without the CSP', async () => {
-    const control = createSandbox(sandbox.page, HTML_WITHOUT_POLICY);
+    const control = createSandbox(sandbox.browser, HTML_WITHOUT_POLICY);
     await sendRequest(control).finally(control.close);
     expect(connectionCount).toBeGreaterThan(0);
   });

@@ -1,4 +1,4 @@
-// These tests play the hidden document's part, so that they control the clock.
+// These tests stub the hidden document, so that they can use fake timers.
 import {runInNewContext} from 'node:vm';
 import {
   COLD_START_TIMEOUT_MS,

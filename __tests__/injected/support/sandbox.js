@@ -1,7 +1,7 @@
 import {SANDBOX_HTML} from '../../../src/api/sandbox_source';
 import {ScriptRunner} from '../../../src/api/ScriptRunner';
 import {createSerialQueue} from '../../../src/utils/serial_queue';
-import {launchChromium} from '../../support/chromium';
+import {startBrowser} from './browser';
 import {mountWebView} from './sandbox_web_view';
 
 export const DEFAULT_CONTEXT = {
@@ -15,8 +15,8 @@ export const DEFAULT_CONTEXT = {
 
 export const CLIPBOARD_TEXT = 'copied text';
 
-/** Connects a new `ScriptRunner` to `page`, as `ScriptWebView` does in the app. */
-export function createSandbox(page, html = SANDBOX_HTML) {
+/** Connects a new `ScriptRunner` to `browser`, as `ScriptWebView` does in the app. */
+export function createSandbox(browser, html = SANDBOX_HTML) {
   const runner = new ScriptRunner();
   const enqueueTask = createSerialQueue();
   let webView = null;
@@ -26,7 +26,7 @@ export function createSandbox(page, html = SANDBOX_HTML) {
       await webView?.unmount();
       webView =
         connection &&
-        mountWebView(page, {html, onMessage: connection.receiveMessage});
+        mountWebView(browser, {html, onMessage: connection.receiveMessage});
       connection?.setWebView(webView);
     });
   }
@@ -44,19 +44,17 @@ export function createSandbox(page, html = SANDBOX_HTML) {
   };
 }
 
-/** Returns an object that holds `page` and a new sandbox during each test. */
+/** Returns an object that holds `browser` and a new sandbox during each test. */
 export function setUpSandbox() {
   const sandbox = {};
-  let browser;
   beforeAll(async () => {
-    browser = await launchChromium();
-    sandbox.page = await browser.newPage();
+    sandbox.browser = await startBrowser();
   });
   beforeEach(() => {
-    Object.assign(sandbox, createSandbox(sandbox.page));
+    Object.assign(sandbox, createSandbox(sandbox.browser));
   });
   afterEach(() => sandbox.close());
-  afterAll(() => browser.close());
+  afterAll(() => sandbox.browser.close());
   return sandbox;
 }
 

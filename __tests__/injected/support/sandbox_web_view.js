@@ -25,24 +25,19 @@ async function takeMessages(timeoutMs) {
   return outbox.messages.splice(0);
 }
 
-function evaluateSource(source) {
-  // eslint-disable-next-line no-eval
-  window.eval(source);
-}
-
 /**
- * Makes the browser `page` act as `<WebView source={{html}} onMessage>`, whose
- * document is about:blank with an opaque origin on both platforms.
+ * Makes the page of `browser` act as `<WebView source={{html}} onMessage>`,
+ * whose document is about:blank with an opaque origin on both platforms.
  */
-export function mountWebView(page, {html, onMessage}) {
+export function mountWebView(browser, {html, onMessage}) {
   let isMounted = true;
   let lastInjection = Promise.resolve();
 
   async function relayMessages() {
-    await page.goto('about:blank');
-    await page.evaluate(writeDocument, html);
+    await browser.openUrl('about:blank');
+    await browser.evaluate(writeDocument, html);
     while (isMounted) {
-      const messages = await page.evaluate(takeMessages, POLL_TIMEOUT_MS);
+      const messages = await browser.evaluate(takeMessages, POLL_TIMEOUT_MS);
       messages.forEach(data => onMessage(data));
     }
   }
@@ -50,9 +45,7 @@ export function mountWebView(page, {html, onMessage}) {
 
   return {
     injectJavaScript(source) {
-      lastInjection = lastInjection.then(() =>
-        page.evaluate(evaluateSource, source),
-      );
+      lastInjection = lastInjection.then(() => browser.runScript(source));
     },
     async unmount() {
       isMounted = false;
