@@ -48,6 +48,16 @@ describe('the installed react-native-image-crop-picker', () => {
   });
 });
 
+test("Gradle enforces React Native's OkHttp version", () => {
+  const [, version] = readText(
+    'node_modules/react-native/gradle/libs.versions.toml',
+  ).match(/^okhttp = "(.+)"/m);
+
+  expect(readText('android/app/build.gradle')).toContain(
+    `enforcedPlatform("com.squareup.okhttp3:okhttp-bom:${version}")`,
+  );
+});
+
 describe('the lock file', () => {
   const {packages} = JSON.parse(readText('package-lock.json'));
   const packagePaths = Object.keys(packages);
