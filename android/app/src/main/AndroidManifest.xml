@@ -22,10 +22,12 @@
         android:name="android.hardware.camera.autofocus"
         android:required="false" />
 
-    <!-- The React Native Gradle plugin sets usesCleartextTraffic to true only in debug builds. -->
+    <!-- The React Native Gradle plugin sets usesCleartextTraffic to true only in debug builds.
+         React Navigation does not support predictive back, which is the default from API 36. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
+        android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:localeConfig="@xml/locale_config"
