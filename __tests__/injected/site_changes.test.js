@@ -88,6 +88,29 @@ test('the caret is placed by keys when the wiki ignores the mouse', async () => 
   expect(await session.getMarkedLines()).toEqual(['Title', 'a|b', longLine]);
 });
 
+test('a long selection is made by keys when the wiki ignores Shift on a press', async () => {
+  await session.openPage(['Title', `|${'word '.repeat(10)}`, 'b']);
+  await session.evaluate(() => {
+    Object.defineProperty(MouseEvent.prototype, 'shiftKey', {value: false});
+  });
+  const {range} = await session.sendRequest('getCopyRange');
+  await session.sendRequest('deleteRange', {range});
+  expect(await session.getLines()).toEqual(['Title', 'b']);
+});
+
+test('the focus returns when the unfocused textarea is not displayed', async () => {
+  await session.openPage(['Title', 'a|b']);
+  await session.evaluate(() => {
+    document.styleSheets[0].insertRule(
+      '#text-input[readonly] {display: none !important}',
+    );
+  });
+  await session.sendRequest('blurEditor');
+  await session.sendRequest('focusEditor');
+  await session.browser.typeText('x');
+  expect(await session.getMarkedLines()).toEqual(['Title', 'ax|b']);
+});
+
 describe('when the wiki ignores synthetic keys', () => {
   beforeEach(async () => {
     await session.openPage(['Title', 'a|a', ' b', 'c']);

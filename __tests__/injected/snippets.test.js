@@ -89,16 +89,11 @@ test.each([
 );
 
 test('an ordinary keystroke posts no message and does not read Page.lines', async () => {
-  const getCounts = () =>
-    session.evaluate(() => [
-      window.postedMessages.length,
-      window.fakeWiki.linesReadCount,
-    ]);
   await openWithSnippets('|');
-  const countsBefore = await getCounts();
+  const countsBefore = await session.getActivityCounts();
   await session.browser.typeText('sig and more');
   await session.browser.pressKey('Enter');
   await session.browser.pressKey('ArrowUp');
   await session.evaluate(() => window.cosense.Page.waitForSave());
-  expect(await getCounts()).toEqual(countsBefore);
+  expect(await session.getActivityCounts()).toEqual(countsBefore);
 });

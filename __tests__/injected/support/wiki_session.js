@@ -187,6 +187,13 @@ class WikiSession {
     return this.evaluate(() => window.postedMessages);
   }
 
+  getActivityCounts() {
+    return this.evaluate(() => ({
+      messageCount: window.postedMessages.length,
+      linesReadCount: window.fakeWiki.linesReadCount,
+    }));
+  }
+
   async getNotifications(type) {
     const messages = await this.getMessages();
     return messages

@@ -2,11 +2,8 @@
 // or the arrival of its API, so cheap reads are polled, and events only make a
 // change arrive sooner.
 import {canPostMessage, postNotification} from './messenger';
-import {
-  getCursor,
-  subscribeToChanges,
-  waitUntilSaved,
-} from './site/cosense_api';
+import {checkPendingSave, isSavePending} from './pending_save';
+import {getCursor, subscribeToChanges} from './site/cosense_api';
 import {readSiteState} from './site_state';
 
 const PENDING_POLL_INTERVAL_MS = 25;
@@ -14,8 +11,6 @@ const POLL_INTERVAL_MS = 250;
 // A tap on another line blurs the textarea until the wiki's next frame.
 const BLUR_DELAY_MS = 150;
 const RENAME_DELAY_MS = 1000;
-// `waitForSave()` can take a moment to resolve when nothing is pending.
-const SAVE_DELAY_MS = 50;
 
 const stateListeners = [];
 let state = null;
@@ -27,8 +22,6 @@ let isCommandRunning = false;
 // not change when a native view takes the focus from the web view.
 let blurTime = null;
 let inputTime = -Infinity;
-let saveCheck = null;
-let isSavePending = false;
 
 function isRecent(time, durationMs) {
   return time !== null && performance.now() - time < durationMs;
@@ -53,7 +46,7 @@ function readState({isDebounced}) {
     ...siteState,
     ...(isTypingTitle && {url: state.url, title: state.title}),
     hasFocus,
-    isSaving: isSavePending && !hasFocus,
+    isSaving: isSavePending() && !hasFocus,
   };
 }
 
@@ -91,25 +84,9 @@ function scheduleUpdate() {
   setTimeout(pollState);
 }
 
-function setSavePending(isPending) {
-  if (isSavePending !== isPending) {
-    isSavePending = isPending;
-    pollState();
-  }
-}
-
-async function checkSave() {
-  if (state.hasFocus) {
-    return;
-  }
-  // Only the latest call counts, because an earlier one may never settle.
-  const check = waitUntilSaved().catch(() => {});
-  saveCheck = check;
-  setTimeout(() => saveCheck === check && setSavePending(true), SAVE_DELAY_MS);
-  await check;
-  if (saveCheck === check) {
-    saveCheck = null;
-    setSavePending(false);
+function checkSave() {
+  if (!state.hasFocus) {
+    checkPendingSave(pollState);
   }
 }
 
@@ -173,8 +150,8 @@ const WINDOW_LISTENERS = {
     postNotification('documentUnloaded', {documentId});
     documentId = null;
   },
-  pageshow(event) {
-    if (event.persisted) {
+  pageshow() {
+    if (documentId === null) {
       announceDocument();
     }
   },

@@ -8,7 +8,7 @@ import {
 import {getTextInput, isTextInput} from '../site/editor_dom';
 import {clearTextInput} from '../site/editor_input';
 import {readSelection} from './positions';
-import {waitForPageChange} from './verification';
+import {waitForLines} from './verification';
 import {replaceRange} from './writing';
 
 // `{text, startCursor}` while an IME composition is unfinished.
@@ -41,6 +41,14 @@ function isCompositionInPage({text, startCursor}, lines, caret) {
   );
 }
 
+function waitForText(page, lineIndex, text) {
+  const oldLine = page.lines[lineIndex];
+  return waitForLines(page.id, lines => {
+    const line = lines.find(({id}) => id === oldLine.id) ?? lines[lineIndex];
+    return line?.text !== oldLine.text && line?.text.includes(text);
+  });
+}
+
 // Both calls are in one task, so the keyboard stays open.
 function restartInput() {
   const textInput = getTextInput();
@@ -63,9 +71,11 @@ export async function commitComposition() {
   const isInPage = isCompositionInPage(unfinished, page.lines, selection.head);
   restartInput();
   endComposition();
-  if (!isInPage && !(await waitForPageChange(page))) {
+  const {text} = unfinished;
+  if (!isInPage && !(await waitForText(page, selection.start.line, text))) {
     // The wiki discarded the text on blur.
     clearTextInput();
-    await replaceRange(page, selection, {text: unfinished.text});
+    const currentPage = readPage();
+    await replaceRange(currentPage, readSelection(currentPage.lines), {text});
   }
 }

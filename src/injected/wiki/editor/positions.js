@@ -3,13 +3,14 @@
 import {getSelectionPoints} from '../site/cosense_api';
 import {getRenderedCharacters} from '../site/editor_dom';
 
+const charactersByLine = new WeakMap();
+
 /** Space, tab and U+3000 are one level each. */
 export function getIndent(text) {
   return text.match(/^\s*/)[0];
 }
 
-/** Splits `line` into the units that the wiki counts. */
-export function splitCharacters({id, text}) {
+function segmentLine({id, text}) {
   if (/^[\t -~]*$/.test(text)) {
     return text.split('');
   }
@@ -23,6 +24,14 @@ export function splitCharacters({id, text}) {
   return rendered.join('') === text
     ? rendered.filter(character => character !== '')
     : Array.from(new Intl.Segmenter().segment(text), part => part.segment);
+}
+
+/** Splits a snapshot's `line` into the units that the wiki counts. */
+export function splitCharacters(line) {
+  if (!charactersByLine.has(line)) {
+    charactersByLine.set(line, segmentLine(line));
+  }
+  return charactersByLine.get(line);
 }
 
 export function convertToPoint(lines, {line, offset}) {

@@ -59,7 +59,7 @@ export function assertPageUnchanged(page) {
 }
 
 /** Resolves to the first snapshot whose lines `isExpected` accepts, or to null. */
-async function waitForLines(pageId, isExpected, timeoutMs) {
+export async function waitForLines(pageId, isExpected, timeoutMs) {
   let page;
   const isFound = await waitForEditor(() => {
     assertPageId(pageId);

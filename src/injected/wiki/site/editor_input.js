@@ -56,8 +56,6 @@ export function isImeKey(event) {
 }
 
 function typeWithCommand(text) {
-  // During a selection the textarea holds a copy of the selected text.
-  getTextInput().select();
   document.execCommand('insertText', false, text);
 }
 
