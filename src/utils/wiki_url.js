@@ -55,6 +55,11 @@ export function buildPageUrl({origin, project, title}) {
   return `${origin}/${encodeUrlComponent(project)}/${titlePath}`;
 }
 
+export function buildTextSearchUrl({origin, project, query}) {
+  const projectUrl = buildPageUrl({origin, project});
+  return `${projectUrl}search/page?q=${encodeUrlComponent(query)}`;
+}
+
 function decodeTitle(titlePath) {
   // A typed URL can contain a literal percent sign, as in "100%".
   const title = decodeURIComponent(

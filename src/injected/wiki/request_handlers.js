@@ -6,15 +6,25 @@ import {changeIndent, toggleQuote} from './commands/line_prefixes';
 import {insertCodeBlock, wrapSelection} from './commands/markup';
 import {moveLines} from './commands/move_lines';
 import {fillNewPage} from './commands/new_page';
+import {appendLines, getSavedPage} from './commands/note_lines';
 import {openPage} from './commands/open_page';
+import {addUploadChunk, finishUpload} from './commands/project_upload';
 import {waitForSave} from './commands/saving';
+import {applyScriptEdits, getScriptContext} from './commands/script_edits';
 import {scrollPage} from './commands/scrolling';
 import {expandSnippet, setSnippets} from './commands/snippets';
 import {getText, insertText, replaceLine} from './commands/text';
+import {loadTitles, searchTitles} from './commands/title_search';
 import {createEditHandler, createQueuedHandler} from './editor/edit_queue';
 import {clearFind, findText, stepFind} from './find/find_session';
 import {flushState} from './page_state';
-import {getPageStatus, getProject, getProjects, getUser} from './site/rest_api';
+import {
+  getGyazoToken,
+  getPageStatus,
+  getProject,
+  getProjects,
+  getUser,
+} from './site/rest_api';
 
 // Each handler is called with `(payload, deadline)`.
 const REQUEST_HANDLERS = {
@@ -32,6 +42,9 @@ const REQUEST_HANDLERS = {
   deleteRange: createEditHandler(deleteRange),
   expandSnippet: createEditHandler(expandSnippet),
   focusEditor: createEditHandler(focusEditor),
+  getScriptContext: createEditHandler(getScriptContext),
+  applyScriptEdits: createEditHandler(applyScriptEdits),
+  appendLines: createEditHandler(appendLines),
 
   blurEditor: createQueuedHandler(blurEditor),
   getText: createQueuedHandler(getText),
@@ -51,6 +64,12 @@ const REQUEST_HANDLERS = {
   getProjects,
   getProject,
   getPageStatus,
+  getSavedPage,
+  getGyazoToken,
+  addUploadChunk,
+  finishUpload,
+  loadTitles,
+  searchTitles,
 };
 
 export function handleRequest(type, payload, deadline) {

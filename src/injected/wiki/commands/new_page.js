@@ -1,6 +1,6 @@
 import {AppError} from '../../../utils/app_error';
 import {createEditHandler} from '../editor/edit_queue';
-import {prepareInsertion, writeLastLines} from '../editor/writing';
+import {prepareInsertion, spliceLines, writeLastLines} from '../editor/writing';
 import {getProjectName, hasPageTitle, readPage} from '../site/cosense_api';
 import {getPageStatus} from '../site/rest_api';
 
@@ -21,9 +21,15 @@ function readEmptyPage({title}) {
 
 const checkEmptyPage = createEditHandler(readEmptyPage);
 
-const writeBody = createEditHandler(({title, insertion}) =>
-  writeLastLines(readEmptyPage({title}), insertion, 1),
-);
+/** The wiki takes a new page's title from its URL, where `_` means a space. */
+export function writeExactTitle(page, title) {
+  return spliceLines(page, {index: 0, count: 1, texts: [title]});
+}
+
+const writeBody = createEditHandler(async ({title, insertion}) => {
+  await writeExactTitle(readEmptyPage({title}), title);
+  await writeLastLines(readEmptyPage({title}), insertion, 1);
+});
 
 export async function fillNewPage({pageId, title, ...body}, deadline) {
   const insertion = prepareInsertion(body);

@@ -123,6 +123,11 @@ export async function showPage(title) {
   await getApi().Page.show(title);
 }
 
+/** Resolves to the URL of `file` in the open project's own storage. */
+export async function uploadProjectFile(file) {
+  return (await getApi().Project.upload(file)).url;
+}
+
 /** The events can arrive late: they are hints to read the state again. */
 export function subscribeToChanges({onNavigation, onLinesChange}) {
   NAVIGATION_EVENTS.forEach(name => getApi().on(name, onNavigation));

@@ -24,15 +24,15 @@ function parseJson(text) {
   }
 }
 
-/** Resolves to the server's current JSON body, if `isValid(body)` accepts it. */
-export async function fetchJson(path, isValid) {
+/** Resolves to the server's current `{body, headers}`, if `isValid(body)`. */
+async function fetchJsonResponse(path, isValid) {
   const {response, text} = await fetchResponse(path);
   if (response.headers.has('x-serviceworker-cached')) {
     throw new AppError('offline', `GET ${path} was answered from a cache`);
   }
   const body = parseJson(text);
   if (response.ok && body !== null && isValid(body)) {
-    return body;
+    return {body, headers: response.headers};
   }
   const isNotFound = response.status === 404 && body?.name === 'NotFoundError';
   const code = isNotFound ? 'notFound' : STATUS_ERROR_CODES[response.status];
@@ -40,6 +40,10 @@ export async function fetchJson(path, isValid) {
     code ?? 'serverError',
     `GET ${path} returned status ${response.status} and no expected body`,
   );
+}
+
+async function fetchJson(path, isValid) {
+  return (await fetchJsonResponse(path, isValid)).body;
 }
 
 export async function getUser() {
@@ -77,6 +81,42 @@ export async function getProject({project}) {
   };
 }
 
+export async function getGyazoToken({teamName}) {
+  const query = teamName
+    ? `?gyazoTeamsName=${encodeUrlComponent(teamName)}`
+    : '';
+  const {token} = await fetchJson(
+    `/api/login/gyazo/oauth-upload/token${query}`,
+    () => true,
+  );
+  if (!token) {
+    throw new AppError('gyazoNotConnected', 'The response has no token');
+  }
+  return token;
+}
+
+function buildTitlesPath(project) {
+  return `/api/pages/${encodeUrlComponent(project)}/search/titles`;
+}
+
+/** Resolves to `{title, updated}` for every page of `project`. */
+export async function fetchPageSummaries(project) {
+  const pagesById = new Map();
+  let followingId = '';
+  do {
+    const query =
+      followingId && `?followingId=${encodeUrlComponent(followingId)}`;
+    const {body, headers} = await fetchJsonResponse(
+      buildTitlesPath(project) + query,
+      Array.isArray,
+    );
+    body.forEach(({id, title, updated}) => pagesById.set(id, {title, updated}));
+    const nextId = headers.get('X-Following-Id');
+    followingId = nextId === followingId ? '' : nextId;
+  } while (followingId);
+  return [...pagesById.values()];
+}
+
 /** Resolves to null for a 404, which does not prove that the page is missing. */
 async function fetchPageBody({project, title, followsRename}) {
   const path = buildPageUrl({origin: '/api/pages/v2', project, title});
@@ -98,10 +138,7 @@ async function fetchPageBody({project, title, followsRename}) {
 // A route that the wiki has removed answers 404 for every page, so request a
 // page that is known to exist.
 async function verifyPageRoute(project) {
-  const [listedPage] = await fetchJson(
-    `/api/pages/${encodeUrlComponent(project)}/search/titles`,
-    Array.isArray,
-  );
+  const [listedPage] = await fetchJson(buildTitlesPath(project), Array.isArray);
   if (
     listedPage &&
     !(await fetchPageBody({project, title: listedPage.title}))
