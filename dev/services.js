@@ -16,7 +16,7 @@ function createFakeServices() {
     wikiOrigins: [FAKE_WIKI_ORIGIN],
     // Notes written for the fake wiki must never be sent to the real one.
     databaseName: 'kaishi_fake_wiki',
-    imageUploader,
+    createImageUploader: () => imageUploader,
   });
 }
 

@@ -39,7 +39,7 @@ function convertRequestError(error) {
   return new AppError(getErrorCode(status), `Upload returned HTTP ${status}`);
 }
 
-/** Uploads images to Gyazo. `getToken()` resolves to an access token. */
+/** Uploads images to Gyazo. `getToken(teamName)` resolves to an access token. */
 export class ImageUploader {
   constructor({getToken, endpoint = GYAZO_ENDPOINT}) {
     this.getToken = getToken;
@@ -48,10 +48,11 @@ export class ImageUploader {
 
   /**
    * Resolves to `{url}`. `onProgress` receives the fraction sent, from 0 to 1.
+   * `teamName` selects a Gyazo Teams account instead of the personal one.
    * There is no timeout: aborting `signal` rejects with a `CanceledError`.
    */
-  async upload(fileUri, mime, {signal, onProgress} = {}) {
-    const form = buildForm(await this.getToken(), fileUri, mime);
+  async upload(fileUri, mime, {signal, onProgress, teamName} = {}) {
+    const form = buildForm(await this.getToken(teamName), fileUri, mime);
     let response;
     try {
       response = await axios.post(this.endpoint, form, {

@@ -27,6 +27,10 @@ export class Navigator {
     this.#dispatchAction(StackActions.popTo('Editor'));
   }
 
+  isEditorShown() {
+    return this.containerRef.current?.getCurrentRoute()?.name === 'Editor';
+  }
+
   /** Resolves with the user's choice, or undefined if the sheet is dismissed. */
   async showSheet(sheetId, payload) {
     const result = await SheetManager.show(sheetId, {payload});

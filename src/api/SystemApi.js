@@ -13,6 +13,14 @@ export class SystemApi {
   }
 
   showToast(message) {
+    // iOS has no window for a toast during launch or a system prompt.
+    if (['inactive', 'background'].includes(AppState.currentState)) {
+      const removeListener = this.addAppStateListener('active', () => {
+        removeListener();
+        this.showToast(message);
+      });
+      return;
+    }
     // The keyboard would cover a toast at the bottom edge.
     Toast.showWithGravity(message, Toast.LONG, Toast.CENTER);
   }

@@ -9,6 +9,8 @@ import {StoreContext} from '../components/hooks/use_store';
 import {createStyleHook, useThemeName} from '../components/hooks/use_theme';
 import {MessageView} from '../components/layout/message_view';
 import '../components/sheets/sheets';
+import {DeliveryWebView} from '../components/web_views/delivery_web_view';
+import {ScriptWebView} from '../components/web_views/script_web_view';
 import {applyDeviceLanguage, t} from '../locales';
 import {RootStore} from '../stores/RootStore';
 import {RootStack} from './stacks/RootStack';
@@ -34,6 +36,8 @@ export const App = observer(function App({services}) {
     <StoreContext value={store}>
       <GestureHandlerRootView style={styles.root}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <ScriptWebView runner={services.scriptRunner} />
+        <DeliveryWebView />
         <SafeAreaProvider>
           <KeyboardProvider>
             {store.status === 'ready' ? (

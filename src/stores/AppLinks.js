@@ -13,13 +13,16 @@ export const AppLinks = types
     const {navigator, quickActionsApi, systemApi} = getEnv(self);
 
     function openLink({action, ...parameters}) {
-      const {pins, settings, wikiNavigation} = getRoot(self);
+      const {dailyPage, draft, pins, settings, wikiNavigation} = getRoot(self);
       const handlers = {
         open: ({project = settings.projectName, page}) =>
           wikiNavigation.openPage({project, title: page?.trim()}),
         pin: ({id}) => pins.openPin(id),
         new: ({title}) => navigator.showScreen('NewPage', {title}),
         pinboard: () => navigator.showScreen('Pinboard'),
+        search: ({query}) => navigator.showScreen('Search', {query}),
+        note: draft.openFromLink,
+        today: dailyPage.openToday,
       };
       handlers[action](parameters);
     }

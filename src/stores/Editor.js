@@ -39,8 +39,10 @@ export const Editor = types
       }),
 
       /** Runs a toolbar button or a Page Menu item. */
-      runItem({builtinKey}) {
-        return self.runCommand(builtinKey);
+      runItem({builtinKey, script}) {
+        return builtinKey
+          ? self.runCommand(builtinKey)
+          : getRoot(self).scripts.runScript(script);
       },
 
       /** Sends an edit request, which leaves the editor focused. */

@@ -1,8 +1,9 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {describeError, t} from '../locales';
 import {expandPageBody} from '../utils/page_body';
-import {findTitleError, getPageKey} from '../utils/page_title';
+import {getPageKey} from '../utils/page_title';
 import {MAX_INSERT_LENGTH} from '../utils/text';
+import {describeTitleError} from './models/field_rules';
 
 // The `templateId` of "This page" in a duplicate.
 export const COPIED_PAGE_ID = 'copiedPage';
@@ -52,9 +53,9 @@ export const NewPage = types.model('NewPage').actions(self => {
      */
     checkForm: flow(function* (form) {
       const target = getTarget(form);
-      const titleErrorCode = findTitleError(target.title);
-      if (titleErrorCode) {
-        return {errors: {title: t(`errors.${titleErrorCode}`)}};
+      const titleError = describeTitleError(target.title);
+      if (titleError) {
+        return {errors: {title: titleError}};
       }
       if (buildBody(form).text.length > MAX_INSERT_LENGTH) {
         return {errors: {form: t('errors.textTooLong')}};

@@ -105,7 +105,8 @@ export const PageIndex = types
         const indexedPage = self.findPage(page);
         if (indexedPage) {
           self.removePage(page);
-          self.putPage({...indexedPage, title: newTitle});
+          const renamedPage = {...indexedPage, title: newTitle};
+          self.putPage(self.findPage(renamedPage) ?? renamedPage);
         }
       },
       clearPages: flow(function* () {

@@ -1,5 +1,6 @@
 import {compareStructural, reaction} from 'mobx';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
+import {getPageKey} from '../utils/page_title';
 import {createSerialQueue} from '../utils/serial_queue';
 
 const CHECK_BATCH_SIZE = 20;
@@ -15,6 +16,8 @@ export const PageTracker = types.model('PageTracker').actions(self => {
   const enqueueTask = createSerialQueue();
   // The open page, under the last title that the wiki confirmed.
   let trackedPage = null;
+  // The page that the app last asked the wiki to show.
+  let requestedPage = null;
   let lastBatchTime = 0;
 
   /** Resolves null when the answer is unknown, which must change nothing. */
@@ -64,6 +67,15 @@ export const PageTracker = types.model('PageTracker').actions(self => {
     }
   }
 
+  // The wiki shows a renamed page when it is asked for the old title.
+  async function checkRedirect(shownPage) {
+    const page = requestedPage;
+    requestedPage = null;
+    if (page?.title && getPageKey(page) !== getPageKey(shownPage)) {
+      await checkPage(page);
+    }
+  }
+
   async function trackPage(page) {
     await getRoot(self).pageIndex.loadPages();
     if (page && page.pageId === trackedPage?.pageId) {
@@ -72,9 +84,10 @@ export const PageTracker = types.model('PageTracker').actions(self => {
     }
     const previousPage = trackedPage;
     trackedPage = page;
-    // A page that was just left may have been deleted.
     await Promise.all([
       page && recordPage(page),
+      page && checkRedirect(page),
+      // A page that was just left may have been deleted.
       previousPage && checkPage(previousPage),
     ]);
   }
@@ -112,6 +125,9 @@ export const PageTracker = types.model('PageTracker').actions(self => {
   }
 
   return {
+    setRequestedPage(page) {
+      requestedPage = page;
+    },
     startSubscriptions() {
       return [
         reaction(

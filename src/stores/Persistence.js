@@ -1,15 +1,9 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {t} from '../locales';
+import {BACKUP_LIST_NAMES} from './backup_format';
 import {loadSnapshots, observeSnapshots} from './snapshots';
 
-export const RECORD_LIST_NAMES = [
-  'pins',
-  'templates',
-  'snippets',
-  'phrases',
-  'toolButtons',
-  'menuItems',
-];
+const RECORD_LIST_NAMES = [...BACKUP_LIST_NAMES, 'outbox'];
 
 /** Loads the user's settings and records, and writes each change. */
 export const Persistence = types
@@ -21,7 +15,11 @@ export const Persistence = types
         name,
         root[name].recordsById,
       ]);
-      return {settings: root.settings, ...Object.fromEntries(recordNodes)};
+      return {
+        settings: root.settings,
+        draft: root.draft,
+        ...Object.fromEntries(recordNodes),
+      };
     },
   }))
   .actions(self => {

@@ -1,18 +1,28 @@
 import {flow, types} from 'mobx-state-tree';
 import {AppLinks} from './AppLinks';
+import {Backup} from './Backup';
+import {DailyPage} from './DailyPage';
+import {DeliveryView} from './DeliveryView';
 import {Dialogs} from './Dialogs';
+import {Draft} from './Draft';
 import {Editor} from './Editor';
 import {Find} from './Find';
 import {Guide} from './Guide';
 import {HomeScreen} from './HomeScreen';
+import {ImageUploads} from './ImageUploads';
+import {Images} from './Images';
 import {MenuItems} from './MenuItems';
 import {NewPage} from './NewPage';
+import {NoteDelivery} from './NoteDelivery';
+import {Outbox} from './Outbox';
 import {PageIndex} from './PageIndex';
 import {PageMenu} from './PageMenu';
 import {PageTracker} from './PageTracker';
 import {Persistence} from './Persistence';
 import {Phrases} from './Phrases';
 import {Pins} from './Pins';
+import {Scripts} from './Scripts';
+import {Search} from './Search';
 import {Session} from './Session';
 import {Settings} from './Settings';
 import {Snippets} from './Snippets';
@@ -26,19 +36,29 @@ import {WikiView} from './WikiView';
 // A store may have `startSubscriptions()`, which runs once storage has loaded
 // and returns the functions that end its subscriptions.
 const STORES = {
+  backup: Backup,
+  dailyPage: DailyPage,
+  deliveryView: DeliveryView,
   dialogs: Dialogs,
+  draft: Draft,
   editor: Editor,
   find: Find,
   guide: Guide,
   homeScreen: HomeScreen,
+  imageUploads: ImageUploads,
+  images: Images,
   menuItems: MenuItems,
   newPage: NewPage,
+  noteDelivery: NoteDelivery,
+  outbox: Outbox,
   pageIndex: PageIndex,
   pageMenu: PageMenu,
   pageTracker: PageTracker,
   persistence: Persistence,
   phrases: Phrases,
   pins: Pins,
+  scripts: Scripts,
+  search: Search,
   session: Session,
   settings: Settings,
   snippets: Snippets,

@@ -36,6 +36,9 @@ export const Session = types
             ? yield wikiBridge.sendRequest('getProjects').catch(() => [])
             : [];
           self.user = user;
+          if (user) {
+            getRoot(self).settings.updateSettings({lastAccountId: user.id});
+          }
         } catch {
           // The wiki is unreachable, so the last known account stays.
         }
@@ -74,7 +77,7 @@ export const Session = types
       }),
 
       clearWebData: flow(function* () {
-        const {dialogs, pageIndex, toasts, wikiNavigation, wikiView} =
+        const {dialogs, outbox, pageIndex, toasts, wikiNavigation, wikiView} =
           getRoot(self);
         const isConfirmed = yield dialogs.askConfirmation('clearWebData');
         if (!isConfirmed || !(yield wikiNavigation.confirmLeaving())) {
@@ -82,6 +85,7 @@ export const Session = types
         }
         // A live page could write its cookies and caches again.
         wikiView.unmountWebView();
+        outbox.setPaused(true);
         try {
           yield pageIndex.clearPages();
           yield nativeApi.clearWebData();
@@ -91,6 +95,7 @@ export const Session = types
         } catch {
           toasts.showMessage(t('settings.clearFailed'));
         }
+        outbox.setPaused(false);
         yield wikiNavigation.openLoginPage();
       }),
 

@@ -1,7 +1,7 @@
 import {getEnv, types} from 'mobx-state-tree';
-import {describeError, t} from '../locales';
+import {describeError} from '../locales';
 
-const UNDO_DURATION_MS = 8000;
+const OFFER_DURATION_MS = 8000;
 
 /**
  * Plain messages use the OS's toast. It has no button, so toasts with actions
@@ -9,7 +9,7 @@ const UNDO_DURATION_MS = 8000;
  */
 export const Toasts = types
   .model('Toasts')
-  .volatile(() => ({actionToasts: [], undoTimer: null}))
+  .volatile(() => ({actionToasts: [], offerTimer: null}))
   .actions(self => ({
     showMessage(message) {
       getEnv(self).systemApi.showToast(message);
@@ -23,7 +23,9 @@ export const Toasts = types
       self.actionToasts = [...self.actionToasts, toast];
     },
     hideActionToast(id) {
-      self.actionToasts = self.actionToasts.filter(toast => toast.id !== id);
+      if (self.actionToasts.some(toast => toast.id === id)) {
+        self.actionToasts = self.actionToasts.filter(toast => toast.id !== id);
+      }
     },
     /** Runs `action` once, even if its button is pressed twice. */
     runToastAction(id, action) {
@@ -33,16 +35,16 @@ export const Toasts = types
         action.onPress?.();
       }
     },
-    showUndo(message, onPress) {
-      const actions = [{label: t('common.undo'), onPress}];
-      self.showActionToast({id: 'undo', message, actions});
-      clearTimeout(self.undoTimer);
-      self.undoTimer = setTimeout(
-        () => self.hideActionToast('undo'),
-        UNDO_DURATION_MS,
+    /** Shows an action such as Undo for a few seconds. */
+    showOffer(message, action) {
+      self.showActionToast({id: 'offer', message, actions: [action]});
+      clearTimeout(self.offerTimer);
+      self.offerTimer = setTimeout(
+        () => self.hideActionToast('offer'),
+        OFFER_DURATION_MS,
       );
     },
     startSubscriptions() {
-      return [() => clearTimeout(self.undoTimer)];
+      return [() => clearTimeout(self.offerTimer)];
     },
   }));

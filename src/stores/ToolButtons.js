@@ -1,12 +1,21 @@
 import {v4 as createUuid} from 'uuid';
+import {t} from '../locales';
 import {TOOLBAR_COMMAND_KEYS, getCommand} from './commands';
 import {TOOL_BUTTON_RULES, ToolButton} from './models/ToolButton';
 import {createRecordList} from './record_list';
+
+function findDuplicateBuiltin({builtinKey}, otherButtons) {
+  return builtinKey &&
+    otherButtons.some(other => other.builtinKey === builtinKey)
+    ? {form: t('validation.duplicateRecord')}
+    : {};
+}
 
 export const ToolButtons = createRecordList('ToolButtons', {
   Model: ToolButton,
   rules: TOOL_BUTTON_RULES,
   maxCount: 200,
+  findConflicts: findDuplicateBuiltin,
 })
   .views(self => ({
     /**

@@ -1,6 +1,5 @@
 import {reaction, when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
-import {t} from '../locales';
 import {AppError} from '../utils/app_error';
 import {buildPageUrl, parseUrl, parseWikiUrl} from '../utils/wiki_url';
 
@@ -103,6 +102,7 @@ export const WikiNavigation = types
       /** Without `title`, opens the project's page list. */
       openPage({project, title}) {
         const {origin} = self.wikiView;
+        getRoot(self).pageTracker.setRequestedPage({project, title});
         return self.openUrl(buildPageUrl({origin, project, title}), title);
       },
 

@@ -51,6 +51,7 @@ const TOOLBAR_COMMANDS = {
   paste: {runAction: ({editor}, page) => editor.pasteClipboard(page)},
   bold: {runAction: createWrapAction('[* ', ']')},
   code: {runAction: createWrapAction('`', '`')},
+  image: {runAction: ({images}, page) => images.addImage(page)},
   phrases: {runAction: ({editor}, page) => editor.insertPhrase(page)},
   expandSnippet: {runAction: ({editor}, page) => editor.expandSnippet(page)},
   date: {

@@ -1,6 +1,7 @@
 import {getRoot, getSnapshot, types} from 'mobx-state-tree';
 import {v4 as createUuid} from 'uuid';
 import {t} from '../locales';
+import {isObject} from '../utils/json';
 import {
   findFieldErrors,
   hasErrors,
@@ -27,9 +28,6 @@ export function createRecordList(
       get nextOrder() {
         return Math.max(-1, ...self.records.map(record => record.order)) + 1;
       },
-      get maxCount() {
-        return maxCount;
-      },
       getFields(id) {
         return self.recordsById.has(id)
           ? getSnapshot(self.recordsById.get(id))
@@ -38,13 +36,38 @@ export function createRecordList(
       /** Returns `{fieldName: message}`; `form` concerns the whole record. */
       findErrors(fields) {
         const otherRecords = self.records.filter(({id}) => id !== fields.id);
-        if (otherRecords.length >= maxCount) {
-          return {form: t('validation.listFull', {maxCount})};
-        }
         return {
-          ...findConflicts(fields, otherRecords),
+          ...self.findListErrors(fields, otherRecords),
           ...findFieldErrors(fields, rules),
         };
+      },
+      findListErrors(fields, otherRecords) {
+        return otherRecords.length >= maxCount
+          ? {form: t('validation.listFull', {maxCount})}
+          : findConflicts(fields, otherRecords);
+      },
+      /** Returns `{index, message}` for the first invalid one of `records`. */
+      findInvalidRecord(records) {
+        for (const [index, fields] of records.entries()) {
+          const message = self.findRecordError(fields, records.slice(0, index));
+          if (message) {
+            return {index, message};
+          }
+        }
+        return null;
+      },
+      findRecordError(fields, otherRecords) {
+        if (!isObject(fields) || !Model.is(fields)) {
+          return t('validation.invalidRecord');
+        }
+        const isDuplicate = otherRecords.some(
+          other =>
+            other.id === fields.id ||
+            (other[exclusiveFlag] && fields[exclusiveFlag]),
+        );
+        return isDuplicate
+          ? t('validation.duplicateRecord')
+          : Object.values(self.findListErrors(fields, otherRecords))[0];
       },
     }))
     .actions(self => ({
@@ -60,7 +83,7 @@ export function createRecordList(
         }
         if (fields[exclusiveFlag]) {
           self.records.forEach(other =>
-            self.setFlag(other.id, exclusiveFlag, false),
+            self.setField(other.id, exclusiveFlag, false),
           );
         }
         self.recordsById.put(fields);
@@ -74,8 +97,13 @@ export function createRecordList(
         }
         return !message;
       },
-      setFlag(id, flagName, isSet) {
-        self.recordsById.get(id)[flagName] = isSet;
+      /** Sets a field that has no rule. */
+      setField(id, fieldName, value) {
+        self.recordsById.get(id)[fieldName] = value;
+      },
+      replaceRecords(records) {
+        self.recordsById.clear();
+        records.forEach(fields => self.recordsById.put(fields));
       },
       moveRecord(id, toIndex) {
         const records = self.records.filter(record => record.id !== id);
@@ -93,7 +121,10 @@ export function createRecordList(
         }
         const restoreRecord = () =>
           self.saveRecordOrReport(fields) && self.moveRecord(id, index);
-        getRoot(self).toasts.showUndo(message, restoreRecord);
+        getRoot(self).toasts.showOffer(message, {
+          label: t('common.undo'),
+          onPress: restoreRecord,
+        });
       },
     }));
 }

@@ -1,50 +1,53 @@
-import {View} from 'react-native';
-import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
 import {t} from '../../locales';
 import {MAX_COLUMN_WIDTH} from '../../utils/theme';
-import {Touchable} from '../buttons/touchable';
-import {createStyleHook} from '../hooks/use_theme';
-import {Icon} from '../icons/icon';
-import {AppText} from '../text/app_text';
+import {useStore} from '../hooks/use_store';
+import {NavigationButton} from './navigation_button';
 
-const DESTINATIONS = [
-  {screenName: 'Pinboard', icon: 'pin', labelKey: 'pinboard.title'},
-  {screenName: 'NewPage', icon: 'newPage', labelKey: 'newPage.title'},
-  {screenName: 'Settings', icon: 'settings', labelKey: 'settings.title'},
-];
-
-export function NavigationBar() {
-  const navigation = useNavigation();
-  const styles = useStyles();
+export const NavigationBar = observer(function NavigationBar() {
+  const noteCount = useStore().outbox.recordsById.size;
   return (
     <View style={styles.bar}>
-      {DESTINATIONS.map(({screenName, icon, labelKey}) => (
-        <Touchable
-          key={screenName}
-          aria-label={t(labelKey)}
-          onPress={() => navigation.navigate(screenName)}
-          style={styles.destination}>
-          <Icon name={icon} size={24} />
-          <AppText
-            variant="tabLabel"
-            color="secondaryText"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}>
-            {t(labelKey)}
-          </AppText>
-        </Touchable>
-      ))}
+      <NavigationButton
+        screenName="Pinboard"
+        icon="pin"
+        label={t('pinboard.title')}
+      />
+      <NavigationButton
+        screenName="Search"
+        icon="search"
+        label={t('search.title')}
+      />
+      <NavigationButton
+        screenName="QuickNote"
+        icon="quickNote"
+        label={t('notes.title')}
+        badge={
+          noteCount > 0
+            ? {count: noteCount, text: t('notes.waitingCount', {noteCount})}
+            : null
+        }
+      />
+      <NavigationButton
+        screenName="NewPage"
+        icon="newPage"
+        label={t('newPage.title')}
+      />
+      <NavigationButton
+        screenName="Settings"
+        icon="settings"
+        label={t('settings.title')}
+      />
     </View>
   );
-}
+});
 
-const useStyles = createStyleHook(() => ({
+const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
   },
-  destination: {flex: 1, minHeight: 52, gap: 3, paddingTop: 4},
-}));
+});

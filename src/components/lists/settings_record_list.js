@@ -17,7 +17,7 @@ export function SettingsRecordList({listName, formName, icon, rows, children}) {
     return {
       ...row,
       ...(row.isOn !== undefined && {
-        onToggle: isOn => list.setFlag(id, 'enabled', isOn),
+        onToggle: isOn => list.setField(id, 'enabled', isOn),
       }),
       ...(!row.isBuiltin && {
         onPress: () => navigation.navigate(formName, {id}),

@@ -17,7 +17,7 @@ export const QuickActionsSection = observer(function QuickActionsSection() {
           key={id}
           title={title}
           isOn={isQuickAction}
-          onChange={isOn => pins.setFlag(id, 'isQuickAction', isOn)}
+          onChange={isOn => pins.setField(id, 'isQuickAction', isOn)}
         />
       ))}
       {sources.length === 0 ? (

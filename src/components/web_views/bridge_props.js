@@ -3,7 +3,7 @@ import {getUserAgent} from '../../utils/user_agent';
 
 // The library matches this list by prefix and opens the rest in the browser, so
 // everything passes here and `onShouldStartLoadWithRequest` decides.
-const ALL_ORIGINS = ['*'];
+export const ALL_ORIGINS = ['*'];
 
 /** Returns the props that connect a `WebView` to the `WikiBridge` `bridge`. */
 export function getBridgeProps(bridge, userAgentName) {
@@ -14,6 +14,7 @@ export function getBridgeProps(bridge, userAgentName) {
     injectedJavaScriptBeforeContentLoaded: bridge.startSource,
     injectedJavaScript: bridge.startSource,
     originWhitelist: ALL_ORIGINS,
+    mediaCapturePermissionGrantType: 'deny',
     userAgent: getUserAgent(userAgentName, Platform.OS),
   };
 }

@@ -1,25 +1,17 @@
 import {useSyncExternalStore} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {SANDBOX_HTML} from '../../api/sandbox_source';
+import {ALL_ORIGINS} from './bridge_props';
+import {HiddenContainer} from './hidden_container';
 
 const SOURCE = {html: SANDBOX_HTML};
-
-// The library opens a URL outside this list in the system browser.
-const ALL_ORIGINS = ['*'];
 
 // iOS also asks about the initial load of `SOURCE`.
 function isSandboxDocument({url}) {
   return url === 'about:blank';
 }
 
-/**
- * The hidden web view of a `ScriptRunner`. Mount it outside the navigator: iOS
- * suspends a web view that is not in a window.
- *
- * Never set `incognito` here. On Android it deletes the cookies of every web
- * view, which signs the user out of the wiki.
- */
+/** The hidden web view of a `ScriptRunner`, mounted on its first run. */
 export function ScriptWebView({runner}) {
   const connection = useSyncExternalStore(
     runner.addConnectionListener,
@@ -29,11 +21,7 @@ export function ScriptWebView({runner}) {
     return null;
   }
   return (
-    <View
-      style={styles.container}
-      pointerEvents="none"
-      accessibilityElementsHidden
-      importantForAccessibility="no-hide-descendants">
+    <HiddenContainer>
       <WebView
         key={connection.key}
         ref={connection.setWebView}
@@ -47,14 +35,6 @@ export function ScriptWebView({runner}) {
         // iOS ignores a tap on the status bar while two views can scroll to top.
         scrollEnabled={false}
       />
-    </View>
+    </HiddenContainer>
   );
 }
-
-// `display: 'none'` or an empty frame can keep iOS from loading the document.
-// Android loads it at any size, and gives no keyboard focus to an empty view.
-const SIZE = Platform.OS === 'ios' ? 1 : 0;
-
-const styles = StyleSheet.create({
-  container: {position: 'absolute', width: SIZE, height: SIZE, opacity: 0},
-});

@@ -4,6 +4,7 @@
 import {types} from 'mobx-state-tree';
 import {t} from '../../locales';
 import {countCodePoints} from '../../utils/characters';
+import {findTitleError} from '../../utils/page_title';
 import {normalizeLineBreaks} from '../../utils/text';
 
 /** Returns the user's message if `text` breaks `rule`, else undefined. */
@@ -28,6 +29,12 @@ export function findFieldErrors(fields, rules) {
       .map(([name, rule]) => [name, findFieldError(fields[name] ?? '', rule)])
       .filter(([, message]) => message),
   );
+}
+
+/** Returns the user's message if the wiki would not keep `title`, else null. */
+export function describeTitleError(title) {
+  const code = findTitleError(title);
+  return code && t(`errors.${code}`);
 }
 
 export function hasErrors(errors) {

@@ -1,0 +1,46 @@
+import {t} from '../../locales';
+import {TextField} from '../forms/text_field';
+import {ApiReference} from './api_reference';
+import {ExampleList} from './example_list';
+import {ScriptTest} from './script_test';
+
+/** The script editor of a tool button, which has a glyph, or a menu item. */
+export function ScriptFields({form}) {
+  const hasGlyph = 'glyph' in form.values;
+
+  function handleExample(example) {
+    form.setValue('script', example.script);
+    for (const name of hasGlyph ? ['label', 'glyph'] : ['label']) {
+      form.setValue(name, form.values[name] || example[name]);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('common.labelField')}
+        {...form.getTextProps('label')}
+      />
+      {hasGlyph ? (
+        <TextField
+          label={t('scripts.glyphField')}
+          hint={t('scripts.glyphHint')}
+          {...form.getTextProps('glyph')}
+        />
+      ) : null}
+      <TextField
+        isCode
+        multiline
+        label={t('scripts.codeField')}
+        placeholder="porter.insert('Hello')"
+        {...form.getTextProps('script')}
+      />
+      <ScriptTest script={form.values.script} />
+      <ExampleList
+        currentScript={form.values.script}
+        onChoose={handleExample}
+      />
+      <ApiReference />
+    </>
+  );
+}
