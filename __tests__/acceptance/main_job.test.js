@@ -5,6 +5,7 @@ import {
   clickInPage,
   expectSavedPage,
   launchOnWiki,
+  signInThroughGuide,
   tapLineEnd,
   typeText,
   waitForPage,
@@ -18,9 +19,7 @@ test.each(PLATFORMS)(
     wiki.setPage('team', ['Plan', 'first', 'second']);
     await launchOnWiki({platform, isFreshInstall: true});
 
-    await pressButton('Sign in');
-    await clickInPage('a[href="/login/google"]');
-    await clickInPage('#sign-in');
+    await signInThroughGuide();
     await chooseOption('/team');
     await screen.findByText('Pull down to reload');
     await pressButton('Start writing');

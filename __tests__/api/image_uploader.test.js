@@ -3,7 +3,7 @@ import {randomBytes} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
 import {inspect} from 'node:util';
 import {ImageUploader} from '../../src/api/ImageUploader';
-import {getDeviceDirectory, removeDeviceFiles} from '../support/file_system';
+import {getDeviceDirectory} from '../support/file_system';
 import {GYAZO_IMAGE_URL, startGyazoServer} from '../support/gyazo_server';
 
 const token = 'test-access-token';
@@ -30,7 +30,7 @@ async function startHangingUpload() {
   return {controller, result};
 }
 
-beforeAll(() => {
+beforeEach(() => {
   const path = `${getDeviceDirectory('app/tmp')}/private-name.jpg`;
   writeFileSync(path, imageBytes);
   fileUri = `file://${path}`;
@@ -48,7 +48,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.close());
-afterAll(removeDeviceFiles);
 
 test('the default endpoint is the Gyazo upload API', () => {
   expect(new ImageUploader({getToken}).endpoint).toBe(

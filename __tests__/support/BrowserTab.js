@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 
+const CLOSE_RETRY_INTERVAL_MS = 100;
 const NAVIGATION_TYPES = {anchorClick: 'click', reload: 'reload'};
 
 // Every frame can post a message. A request for a new window loads nothing.
@@ -24,6 +25,7 @@ export class BrowserTab {
   #isIos = Platform.OS === 'ios';
   #navigationType = 'other';
   #isStartedByApp = false;
+  #canGoBack = false;
 
   constructor(propsRef) {
     this.#propsRef = propsRef;
@@ -58,7 +60,7 @@ export class BrowserTab {
       await this.#connectPage(page);
       this.page = page;
       if (!this.#isOpen) {
-        await page.close();
+        this.closeTab();
         return;
       }
       const {uri, html} = this.props.source;
@@ -71,7 +73,14 @@ export class BrowserTab {
 
   closeTab() {
     this.#isOpen = false;
-    this.page?.close().catch(() => {});
+    if (this.page && !this.page.isClosed()) {
+      // Chromium drops a request to close that races with a navigation.
+      const requestClose = () =>
+        this.#session.send('Page.close').catch(() => {});
+      const timer = setInterval(requestClose, CLOSE_RETRY_INTERVAL_MS);
+      this.page.once('close', () => clearInterval(timer));
+      requestClose();
+    }
   }
 
   /** Ends the content process as the OS does. iOS does not always report it. */
@@ -144,6 +153,7 @@ export class BrowserTab {
       this.injectJavaScript(this.props.injectedJavaScript ?? '');
       this.#emitEvent('onLoadProgress', {progress: 1});
       this.#emitEvent('onLoadEnd', {url: page.url()});
+      this.#reportHistory();
     });
     page.on('response', response => {
       const statusCode = response.status();
@@ -187,11 +197,12 @@ export class BrowserTab {
       return false;
     }
     if (this.#isIos) {
-      return shouldStart({
-        url,
-        isTopFrame,
-        navigationType: this.#navigationType,
-      });
+      const navigationType = this.#navigationType;
+      const isAllowed = shouldStart({url, isTopFrame, navigationType});
+      if (isAllowed && isTopFrame) {
+        this.#reportNavigation({url, navigationType});
+      }
+      return isAllowed;
     }
     // Android asks about neither the app's own loads nor http(s) iframes.
     const isUnasked = isStartedByApp || (!isTopFrame && url.startsWith('http'));
@@ -205,12 +216,16 @@ export class BrowserTab {
       .catch(() => null);
     if (history && this.#isOpen) {
       const {entries, currentIndex} = history;
-      this.props.onNavigationStateChange?.({
-        url: entries[currentIndex].url,
-        // Entry 0 is the new tab's about:blank.
-        canGoBack: currentIndex > 1,
-        navigationType: this.#isIos ? this.#navigationType : undefined,
-      });
+      // Entry 0 is the new tab's about:blank.
+      this.#canGoBack = currentIndex > 1;
+      this.#reportNavigation({url: entries[currentIndex].url});
     }
+  }
+
+  #reportNavigation(state) {
+    this.props.onNavigationStateChange?.({
+      ...state,
+      canGoBack: this.#canGoBack,
+    });
   }
 }

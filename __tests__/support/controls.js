@@ -1,16 +1,26 @@
 // What a user does on the native screens.
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import Sortable from 'react-native-sortables';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {app} from './app';
 import {device} from './device';
 
-export function findButton(name) {
-  return screen.findByRole('button', {name, disabled: false});
+/** Finds an enabled button. An empty state can repeat the header's button. */
+export async function findButton(name) {
+  return (await screen.findAllByRole('button', {name, disabled: false}))[0];
 }
 
 export async function pressButton(...names) {
   for (const name of names) {
     fireEvent.press(await findButton(name));
   }
+}
+
+/** Presses the native header's back button. */
+export function closeScreen() {
+  act(() => app.services.navigator.containerRef.goBack());
+}
+
+export function getScreenName() {
+  return app.services.navigator.containerRef.current?.getCurrentRoute()?.name;
 }
 
 export async function chooseOption(name) {
@@ -39,8 +49,18 @@ export async function chooseMenuItem(name, title) {
 
 /** Ends a drag as the library does; the gesture itself needs native layout. */
 export function dragRow(title, toIndex) {
-  const {data, onDragEnd} = screen.UNSAFE_getByType(Sortable.Grid).props;
-  onDragEnd({key: data.find(row => row.title === title).id, toIndex});
+  const {data, onDragEnd} = screen.UNSAFE_getByProps({
+    customHandle: true,
+  }).props;
+  act(() =>
+    onDragEnd({key: data.find(row => row.title === title).id, toIndex}),
+  );
+}
+
+/** Presses the button that a swipe reveals; the gesture needs native layout. */
+export function swipeToDelete(title) {
+  const button = screen.UNSAFE_getByProps({'aria-label': `Delete ${title}`});
+  act(() => button.props.onPress());
 }
 
 /** Waits for a system alert, presses its button `label`, and returns the alert. */

@@ -24,6 +24,20 @@ export function storeValue(key, value, databaseName) {
   getDatabase(databaseName).set(key, JSON.stringify({schemaVersion: 1, value}));
 }
 
+/** Stores "Page 0" and later pages of project "demo", opened in that order. */
+export function storeIndexedPages(pageCount, fields) {
+  for (let index = 0; index < pageCount; index++) {
+    const page = {
+      project: 'demo',
+      title: `Page ${index}`,
+      lastOpenedAt: new Date(index * 1000).toISOString(),
+      lastCheckedAt: new Date().toISOString(),
+      ...fields,
+    };
+    storeValue(`indexedPages/demo/page_${index}`, page, 'kaishi_page_index');
+  }
+}
+
 function throwIf(condition, message) {
   if (condition) {
     throw new Error(message);

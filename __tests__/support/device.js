@@ -1,6 +1,7 @@
 // The state of the simulated phone. `device_mocks.js` connects it to the
 // libraries that need native code; tests read and change it directly.
 import {EventEmitter} from 'node:events';
+import {AppState} from 'react-native';
 
 function createState() {
   return {
@@ -19,6 +20,9 @@ function createState() {
     // The OS's search index: each entry by its URL.
     searchEntries: new Map(),
     keyboardRequestCount: 0,
+    // The bytes of the file that the user picks, or null to cancel the picker.
+    pickedFile: null,
+    savedFiles: [],
     backHandlers: [],
     // Emits 'url' and 'appState'.
     events: new EventEmitter(),
@@ -32,6 +36,7 @@ export const device = createState();
 
 export function resetDevice() {
   Object.assign(device, createState());
+  AppState.currentState = 'active';
 }
 
 export function openLink(url) {
@@ -39,6 +44,7 @@ export function openLink(url) {
 }
 
 export function setAppState(appState) {
+  AppState.currentState = appState;
   device.events.emit('appState', appState);
 }
 

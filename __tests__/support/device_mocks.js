@@ -1,6 +1,8 @@
 // Replaces each library that needs native code. Everything in src/ runs unchanged.
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+// The phone has this URL implementation, not Node's.
+import 'react-native-url-polyfill/auto';
 import {
   Alert,
   AppState,
@@ -13,10 +15,14 @@ import {
 import {resetDatabases} from './database_double';
 import {device as mockDevice, resetDevice} from './device';
 import './image_mocks';
+import {photoLibrary} from './photo_library';
 
 jest.mock('react-native-webview', () => require('./web_view_double'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./database_double'),
+);
+jest.mock('@react-native-documents/picker', () =>
+  require('./document_picker_double'),
 );
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -95,3 +101,5 @@ beforeEach(() => {
   resetDatabases();
   useColorScheme.mockImplementation(() => mockDevice.colorScheme);
 });
+
+afterEach(() => photoLibrary.reset());

@@ -1,10 +1,11 @@
 // Backs the app's web views with Chromium on the fake wiki, and provides what a
 // user does inside the editor's web view.
-import {cleanup, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {startFakeWiki} from '../../dev/fake_wiki/server';
 import {buildAppLink} from '../../src/utils/app_link';
-import {app, launchApp} from './app';
+import {app, endApp, launchApp} from './app';
 import {launchChromium} from './chromium';
+import {pressButton} from './controls';
 import {device} from './device';
 
 /** The fake wiki's control API; see docs/fake_wiki.md. */
@@ -24,7 +25,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  endApp();
   await device.browserContext.close();
 });
 
@@ -91,6 +92,22 @@ export function waitForPageList(project = 'demo') {
 export async function clickInPage(selector) {
   await waitFor(() => expect(getBrowserPage()).not.toBeNull());
   await getBrowserPage().locator(selector).first().click();
+}
+
+export async function signInThroughGuide() {
+  await pressButton('Sign in');
+  await clickInPage('a[href="/login/google"]');
+  await clickInPage('#sign-in');
+  await screen.findByText('Choose a project');
+}
+
+/** Runs `action`, and waits until the open page is shown by a new document. */
+export async function waitForNewDocument(action) {
+  const {wikiView} = app.store;
+  const {documentId, page} = wikiView;
+  await action();
+  await waitFor(() => expect(wikiView.documentId).not.toBe(documentId));
+  await waitForPage(page.title);
 }
 
 export async function tapLineEnd(lineIndex) {
