@@ -1,3 +1,4 @@
+import './src/polyfills';
 import {registerApp} from './src';
 import {createServices} from './src/api/services';
 

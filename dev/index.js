@@ -1,4 +1,5 @@
 // The entry point of debug builds.
+import '../src/polyfills';
 import {useEffect, useState} from 'react';
 import {registerApp} from '../src';
 import {loadDevelopmentServices} from './services';

@@ -1,5 +1,3 @@
-import 'react-native-get-random-values';
-import 'react-native-url-polyfill/auto';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../app.json';
 import {App} from './screens/App';

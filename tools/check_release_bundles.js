@@ -3,6 +3,7 @@
 const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const {evaluateBundle} = require('./bundle_evaluation');
 const {PROJECT_ROOT, findReleaseProblems} = require('./release_rules');
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build');
@@ -36,6 +37,7 @@ function buildRelease(platform) {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   runCommand(HERMESC_PATH, [
@@ -48,6 +50,7 @@ function buildRelease(platform) {
   return {
     sourcePaths: JSON.parse(fs.readFileSync(sourceMapPath, 'utf8')).sources,
     bytecodeBytes: fs.statSync(bytecodePath).size,
+    componentNames: evaluateBundle(fs.readFileSync(bundlePath, 'utf8')),
   };
 }
 
