@@ -25,6 +25,20 @@ describe('the installed react-native-webview', () => {
   });
 });
 
+test('the installed react-native-webview delivers messages from a detached Android view', () => {
+  const source = readText(`${WEB_VIEW_ANDROID}/RNCWebView.java`);
+
+  expect(source).not.toMatch(/webView\.post\(/i);
+});
+
+test('the installed clipboard library reads an Android image clip as empty text', () => {
+  const source = readText(
+    'node_modules/@react-native-clipboard/clipboard/android/src/main/java/com/reactnativecommunity/clipboard/ClipboardModule.java',
+  );
+
+  expect(source).toContain('text == null ? ""');
+});
+
 describe('the installed react-native-image-crop-picker', () => {
   test.each([
     [

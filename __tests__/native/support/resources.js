@@ -1,5 +1,4 @@
-import fs from 'node:fs';
-import path from 'node:path';
+import {isSymbolAvailable} from './sf_symbols';
 import {findCaptures} from './project_files';
 
 // AppCompat prefixes the names of its resources.
@@ -59,16 +58,7 @@ export function findUnknownSwiftColors(files) {
 
 /** Returns the SF Symbol names in Swift sources that iOS 15.1 does not have. */
 export function findUnavailableSymbols(files) {
-  const declarations = fs.readFileSync(
-    path.join(
-      __dirname,
-      '../../../node_modules/sf-symbols-typescript/dist/index.d.ts',
-    ),
-    'utf8',
-  );
-  // The declarations are in release order, and version 3.2 requires iOS 15.2.
-  const [available] = declarations.split('export type SFSymbols3_2');
   return findSwiftCaptures(files, /system(?:Name|Image): "(.+?)"/g).filter(
-    name => !available.includes(`'${name}'`),
+    name => !isSymbolAvailable(name),
   );
 }
