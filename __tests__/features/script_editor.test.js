@@ -70,6 +70,5 @@ test('the code area does not correct what is typed', () => {
   expect(screen.getByLabelText('Script').props).toMatchObject({
     autoCorrect: false,
     autoCapitalize: 'none',
-    keyboardType: 'ascii-capable',
   });
 });

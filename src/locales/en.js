@@ -47,6 +47,8 @@ export const en = {
   project: {
     title: 'Project',
     yourProjects: 'Your projects',
+    noProjects:
+      'Your projects are listed here when you are signed in and online.',
     nameField: 'Project name or URL',
     nameHint: 'The name is the part of the address after scrapbox.io/.',
     use: 'Use this project',
@@ -68,8 +70,7 @@ export const en = {
     pullToReload: 'Pull down to reload',
     failureTitle: 'Can’t open the page',
     failureHint: 'Your pins, quick notes and settings still work.',
-    dictationHint:
-      'Tap the microphone on your keyboard. If there is none, turn on dictation in Settings.',
+    dictationHint: 'Tap the microphone on your keyboard to dictate.',
   },
   commands: {
     brackets: 'Link brackets',
@@ -156,7 +157,7 @@ export const en = {
     },
     indexSpotlight: {
       title: 'Show pages in device search',
-      hint: 'Find the titles of pages you have opened from your home screen.',
+      hint: 'Your phone’s own search finds the titles of pages you have opened.',
     },
     quickActions: {
       title: 'Quick actions',
@@ -204,7 +205,7 @@ export const en = {
     add: 'Add phrase',
     emptyTitle: 'No stock phrases',
     emptySheet: 'You have no stock phrases. Add some in Settings.',
-    hint: 'Insert text you often write from the toolbar.',
+    hint: 'Keep text that you often write one tap away on the toolbar.',
     textField: 'Text',
   },
   toolButtons: {
@@ -237,7 +238,7 @@ export const en = {
       toggleCheckbox: 'Toggle a checkbox',
       sortLines: 'Sort selected lines',
       pasteAsQuote: 'Paste as a quote',
-      openDailyPage: 'Open today’s date',
+      openDailyPage: 'Open today’s page',
     },
     referenceTitle: 'API reference',
     referenceHint:
@@ -282,7 +283,7 @@ export const en = {
     formTitle: 'Edit note',
     textField: 'Note',
     placeholder: 'What’s on your mind?',
-    destination: 'Added to this page in /{{project}}',
+    destination: 'Destination · /{{project}}',
     useToday: 'Add to today’s page instead',
     waitingCount: '{{noteCount}} waiting',
     outboxTitle: 'Waiting notes',

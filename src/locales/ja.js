@@ -27,14 +27,14 @@ export const ja = {
     signIn: {
       title: 'Kaishiへようこそ',
       message:
-        'Cosenseのページを、スマートフォンのための道具で書けます。まずはCosenseのページでログインしてください。',
+        'スマートフォン向けのツールでCosenseを編集できます。まずはCosenseのページでログインしてください。',
     },
     project: {
       title: 'プロジェクトを選ぶ',
       message: '起動時にこのプロジェクトを開きます。いつでも切り替えられます。',
     },
     reload: {
-      title: '下に引いて更新',
+      title: '下に引いて再読み込み',
       message:
         'ページやツールバーが反応しなくなったら、ページの先頭で下に引いて再読み込みしてください。Cosenseの設定を開いたあとも同様です。',
     },
@@ -47,6 +47,8 @@ export const ja = {
   project: {
     title: 'プロジェクト',
     yourProjects: '参加中のプロジェクト',
+    noProjects:
+      'ログインしてオンラインになると、参加中のプロジェクトがここに並びます。',
     nameField: 'プロジェクト名またはURL',
     nameHint: 'プロジェクト名は、アドレスの scrapbox.io/ に続く部分です。',
     use: 'このプロジェクトを使う',
@@ -68,16 +70,15 @@ export const ja = {
     pullToReload: '下に引いて再読み込み',
     failureTitle: 'ページを開けません',
     failureHint: 'ピン、クイックメモ、設定はこのまま使えます。',
-    dictationHint:
-      'キーボードのマイクをタップします。なければ設定で音声入力をオンにしてください。',
+    dictationHint: 'キーボードのマイクをタップして話してください。',
   },
   commands: {
     brackets: 'リンク',
-    outdent: 'インデントを減らす',
-    indent: 'インデントを増やす',
+    outdent: 'インデント解除',
+    indent: 'インデント',
     lineUp: '行を上へ',
     lineDown: '行を下へ',
-    undo: '取り消す',
+    undo: '元に戻す',
     redo: 'やり直す',
     blockUp: 'ブロックを上へ',
     blockDown: 'ブロックを下へ',
@@ -117,8 +118,8 @@ export const ja = {
   find: {
     field: 'ページ内を検索',
     count: '{{position}} / {{matchCount}}',
-    previous: '前の一致',
-    next: '次の一致',
+    previous: '前を検索',
+    next: '次を検索',
     close: '検索を閉じる',
   },
   pinboard: {
@@ -127,7 +128,7 @@ export const ja = {
     emptyTitle: 'ピンはまだありません',
     emptyMessage: 'エディタのピンボタンからページをピン留めできます',
     hint: 'ドラッグで並べ替え、スワイプで削除できます。ウィジェットには先頭の8件が表示されます。',
-    addLink: 'リンクのピンを追加',
+    addLink: 'リンクをピン留め',
     rename: '名前を変更',
     renameHint: 'ページのタイトル「{{title}}」は変わりません。',
     titleField: 'タイトル',
@@ -145,7 +146,7 @@ export const ja = {
   },
   settings: {
     title: '設定',
-    writing: '書くための道具',
+    writing: '編集ツール',
     expandSnippets: {
       title: 'スニペットを展開',
       hint: 'Tabキーかツールバーの展開キーで、トリガーを置き換えます。',
@@ -155,7 +156,7 @@ export const ja = {
       hint: 'オフにすると、ページ内のCosenseのアドレスはブラウザで開きます。',
     },
     indexSpotlight: {
-      title: '端末の検索にページを表示',
+      title: '端末の検索に表示',
       hint: '開いたことのあるページを、ホーム画面からタイトルで探せます。',
     },
     quickActions: {
@@ -238,7 +239,7 @@ export const ja = {
       toggleCheckbox: 'チェックを切り替える',
       sortLines: '選択した行を並べ替える',
       pasteAsQuote: '引用としてペースト',
-      openDailyPage: '今日の日付を開く',
+      openDailyPage: '今日のページを開く',
     },
     referenceTitle: 'APIリファレンス',
     referenceHint:
@@ -264,7 +265,7 @@ export const ja = {
     camera: '写真を撮る',
     cropTitle: '切り抜き',
     cropConfirm: 'アップロード',
-    presets: {free: '自由', square: '正方形', fourByThree: '4:3'},
+    presets: {free: 'フリー', square: '正方形', fourByThree: '4:3'},
     destinationTitle: '画像の保存先',
     destinationHint:
       'プロジェクトのストレージは、プロジェクトと同じ公開範囲です。Gyazoの画像は、リンクを知っていれば誰でも見られます。',
@@ -283,14 +284,14 @@ export const ja = {
     formTitle: 'メモを編集',
     textField: 'メモ',
     placeholder: '思いついたことをメモ',
-    destination: '/{{project}} のこのページに追記',
+    destination: '追記先 · /{{project}}',
     useToday: '追記先を今日のページにする',
     waitingCount: '未送信 {{noteCount}}件',
     outboxTitle: '未送信のメモ',
     emptyTitle: 'すべて送信済みです',
     emptyMessage: 'クイックメモは、Cosenseに届くまでここに残ります。',
     sending: '送信中…',
-    queued: '先のメモの送信を待っています。',
+    queued: '前のメモの送信を待っています。',
     linkRefused: 'このテキストはメモに収まりません。{{error}}',
   },
   daily: {
@@ -333,7 +334,7 @@ export const ja = {
       '読み込めませんでした。UTF-8のJSONではないか、ファイルが途中で切れています。',
     notBackup: '読み込めませんでした。Kaishiのバックアップではありません。',
     newerVersion:
-      '読み込めませんでした。新しいKaishiのファイルです。先にアプリを更新してください。',
+      '読み込めませんでした。新しいバージョンのKaishiで作成されたファイルです。先にアプリを更新してください。',
     invalidSection:
       '読み込めませんでした。ファイルの「{{section}}」がないか、破損しています。',
     invalidRecord:
@@ -359,7 +360,7 @@ export const ja = {
     failedMessage:
       '端末の保存領域を開けませんでした。データは変更していません。',
     unreadable:
-      '保存データのうち{{unreadableCount}}件は、破損しているか新しいKaishiのものです。削除せずに残しますが、表示はできません。',
+      '保存データのうち{{unreadableCount}}件は、破損しているか新しいバージョンのKaishiで作成されたものです。削除せずに残しますが、表示はできません。',
     writeFailed:
       '直前の変更をまだ端末に保存できていません。空き容量を確認してください。',
   },
@@ -394,7 +395,7 @@ export const ja = {
       message:
         '最新の編集内容がまだCosenseに届いていません。移動すると失われることがあります。',
       confirm: '移動する',
-      cancel: 'とどまる',
+      cancel: 'キャンセル',
     },
     clearWebData: {
       title: 'Webデータを消去しますか？',
@@ -484,7 +485,7 @@ export const ja = {
       'Gyazoのアップロード回数の上限です。あとでお試しください。',
     uploadRefused: 'Gyazoが画像を受け付けませんでした。',
     uploadInvalidResponse: '画像のアドレスを受け取れませんでした。',
-    gyazoNotConnected: 'CosenseのアカウントがGyazoと連携していません。',
+    gyazoNotConnected: 'CosenseのアカウントがGyazoと連携されていません。',
     projectUploadFailed:
       'プロジェクトのストレージに画像を保存できませんでした。',
     projectChanged: '元のプロジェクトに戻ってからアップロードしてください。',

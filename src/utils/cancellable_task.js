@@ -9,7 +9,7 @@ export function startCancellableTask(task, timeoutCode) {
   const controller = new AbortController();
   let timer;
   let abortTask;
-  const abortion = new Promise((resolve, reject) => {
+  const abortPromise = new Promise((resolve, reject) => {
     abortTask = code => {
       reject(new AppError(code, `The task was aborted with code ${code}`));
       controller.abort();
@@ -25,7 +25,7 @@ export function startCancellableTask(task, timeoutCode) {
 
   const completion = task({signal: controller.signal, restartTimeout});
   return {
-    result: Promise.race([abortion, completion]).finally(() =>
+    result: Promise.race([abortPromise, completion]).finally(() =>
       clearTimeout(timer),
     ),
     cancelTask: () => abortTask('cancelled'),

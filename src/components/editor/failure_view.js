@@ -18,7 +18,7 @@ export const FailureView = observer(function FailureView() {
       <MessageView
         icon={failure.code === 'offline' ? 'offline' : 'warning'}
         title={t('editor.failureTitle')}
-        message={`${describeError(failure)}\n${t('editor.failureHint')}`}
+        message={`${describeError(failure)}\n\n${t('editor.failureHint')}`}
         actionLabel={t('common.retry')}
         onAction={wikiNavigation.reloadPage}
       />

@@ -5,7 +5,7 @@ export function LabeledSwitch({label, isOn, onChange}) {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       trackColor={{true: colors.accent}}

@@ -1,4 +1,4 @@
-import {Platform, TextInput} from 'react-native';
+import {TextInput} from 'react-native';
 import {SCREEN_MARGIN, TEXT_VARIANTS} from '../../utils/theme';
 import {createStyleHook, useColors} from '../hooks/use_theme';
 import {Section} from '../layout/section';
@@ -16,11 +16,6 @@ export const LITERAL_INPUT_PROPS = {
 export function TextField({label, hint, error, isCode, ...inputProps}) {
   const styles = useStyles();
   const colors = useColors();
-  const codeProps = isCode && {
-    ...LITERAL_INPUT_PROPS,
-    // React Native has no prop for smart quotes; this keyboard has none.
-    keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
-  };
   return (
     <Section title={label} hint={hint} error={error}>
       <TextInput
@@ -31,7 +26,7 @@ export function TextField({label, hint, error, isCode, ...inputProps}) {
           inputProps.multiline && styles.multiline,
           isCode && CODE_TEXT_STYLE,
         ]}
-        {...codeProps}
+        {...(isCode && LITERAL_INPUT_PROPS)}
         {...inputProps}
       />
     </Section>

@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {Keyboard, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {t} from '../../locales';
 import {getCommand} from '../../stores/commands';
@@ -7,9 +8,23 @@ import {createStyleHook} from '../hooks/use_theme';
 import {AppText} from '../text/app_text';
 import {ToolbarButton} from './toolbar_button';
 
+// Android's back button hides the keyboard but leaves the editor focused.
+function useBlurOnKeyboardHide(wikiView) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      wikiView.notifyPage('blurEditor'),
+    );
+    return () => subscription.remove();
+  }, [wikiView]);
+}
+
 export const Toolbar = observer(function Toolbar() {
   const {toolButtons, wikiView} = useStore();
   const styles = useStyles();
+  useBlurOnKeyboardHide(wikiView);
   return (
     <View role="toolbar" style={styles.toolbar}>
       {wikiView.hasMissingHooks ? (

@@ -9,16 +9,16 @@ const REPEAT_INTERVAL_MS = 40;
  * `runAction` resolves false to end the repetition.
  */
 export function useKeyRepeat(runAction) {
-  const holdRef = useRef(null);
+  const repeatTokenRef = useRef(null);
 
   function stopRepeating() {
-    holdRef.current = null;
+    repeatTokenRef.current = null;
   }
 
   async function startRepeating() {
-    const hold = {};
-    holdRef.current = hold;
-    while (holdRef.current === hold && (await runAction())) {
+    const repeatToken = {};
+    repeatTokenRef.current = repeatToken;
+    while (repeatTokenRef.current === repeatToken && (await runAction())) {
       await new Promise(resolve => setTimeout(resolve, REPEAT_INTERVAL_MS));
     }
   }

@@ -6,7 +6,7 @@ import {AlertText} from '../text/alert_text';
 import {AppText} from '../text/app_text';
 import {Separator} from './separator';
 
-/** An inset group of rows, with a heading above and an error and hint below. */
+/** An inset group of rows, with a heading above and an error or a hint below. */
 export function Section({title, hint, error, children}) {
   const styles = useStyles();
   const captionProps = {variant: 'caption', style: styles.caption};
@@ -30,7 +30,7 @@ export function Section({title, hint, error, children}) {
           {error}
         </AlertText>
       ) : null}
-      {hint ? (
+      {hint && !error ? (
         <AppText color="secondaryText" {...captionProps}>
           {hint}
         </AppText>

@@ -67,6 +67,8 @@ export function RecordList({
             customHandle
             dragActivationDelay={0}
             activeItemScale={1}
+            // On Android a translucent row would show its Delete button.
+            inactiveItemOpacity={1}
             overDrag="vertical"
           />
         </Section>

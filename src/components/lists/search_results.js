@@ -9,7 +9,7 @@ import {useStore} from '../hooks/use_store';
 import {Separator} from '../layout/separator';
 
 // The list's default would keep an old row in view when the results change.
-const STAYS_AT_TOP = {disabled: true};
+const SCROLL_ANCHORING_DISABLED = {disabled: true};
 
 function renderRow({item: {message, ...cellProps}}) {
   return message ? (
@@ -72,7 +72,7 @@ export const SearchResults = observer(function SearchResults() {
       data={rows}
       renderItem={renderRow}
       ItemSeparatorComponent={Separator}
-      maintainVisibleContentPosition={STAYS_AT_TOP}
+      maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{paddingBottom: bottom}}

@@ -5,6 +5,7 @@ import {TextButton} from '../buttons/text_button';
 import {ChoiceCell} from '../cells/choice_cell';
 import {LITERAL_INPUT_PROPS, TextField} from '../forms/text_field';
 import {useStore} from '../hooks/use_store';
+import {Notice} from '../layout/notice';
 import {Section} from '../layout/section';
 
 export const ProjectPicker = observer(function ProjectPicker() {
@@ -38,7 +39,9 @@ export const ProjectPicker = observer(function ProjectPicker() {
             />
           ))}
         </Section>
-      ) : null}
+      ) : (
+        <Notice message={t('project.noProjects')} />
+      )}
       <TextField
         label={t('project.nameField')}
         hint={t('project.nameHint')}

@@ -1,4 +1,5 @@
 import {t} from '../../locales';
+import {revertSmartPunctuation} from '../../utils/smart_punctuation';
 import {TextField} from '../forms/text_field';
 import {ApiReference} from './api_reference';
 import {ExampleList} from './example_list';
@@ -34,6 +35,12 @@ export function ScriptFields({form}) {
         label={t('scripts.codeField')}
         placeholder="porter.insert('Hello')"
         {...form.getTextProps('script')}
+        onChangeText={text =>
+          form.setValue(
+            'script',
+            revertSmartPunctuation(form.values.script, text),
+          )
+        }
       />
       <ScriptTest script={form.values.script} />
       <ExampleList

@@ -30,9 +30,10 @@ export function ChoiceSheet({title, groups, children}) {
       isModal={false}
       closeOnPressBack={false}
       keyboardHandlerEnabled={false}
+      defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}>
       <View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={() => closeSheet()}
         style={styles.body}>
         <View style={styles.header}>

@@ -4,7 +4,7 @@ import {useColors} from '../hooks/use_theme';
 
 export const CODE_TEXT_STYLE = {
   fontFamily: Platform.select({ios: 'Menlo', android: 'monospace'}),
-  fontSize: 14,
+  fontSize: 13,
 };
 
 const VARIANTS = {...TEXT_VARIANTS, code: CODE_TEXT_STYLE};

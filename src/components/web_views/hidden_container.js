@@ -1,7 +1,7 @@
 import {Platform, StyleSheet, View} from 'react-native';
 
 /**
- * Holds a web view that works out of sight. Mount it outside the navigator: iOS
+ * Holds a hidden web view. Mount it outside the navigator: iOS
  * suspends a web view that is not in a window.
  *
  * Never set `incognito` on the web view. On Android that deletes the cookies of

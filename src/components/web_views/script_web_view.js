@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {WebView} from 'react-native-webview';
 import {SANDBOX_HTML} from '../../api/sandbox_source';
-import {ALL_ORIGINS} from './bridge_props';
+import {COMMON_PROPS} from './web_view_props';
 import {HiddenContainer} from './hidden_container';
 
 const SOURCE = {html: SANDBOX_HTML};
@@ -26,7 +26,7 @@ export function ScriptWebView({runner}) {
         key={connection.key}
         ref={connection.setWebView}
         source={SOURCE}
-        originWhitelist={ALL_ORIGINS}
+        {...COMMON_PROPS}
         onShouldStartLoadWithRequest={isSandboxDocument}
         onMessage={event => connection.receiveMessage(event.nativeEvent.data)}
         onError={connection.close}

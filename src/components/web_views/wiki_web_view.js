@@ -3,7 +3,7 @@ import {observer} from 'mobx-react';
 import {WebView} from 'react-native-webview';
 import {useStore} from '../hooks/use_store';
 import {createStyleHook} from '../hooks/use_theme';
-import {getBridgeProps} from './bridge_props';
+import {getBridgeProps} from './web_view_props';
 
 // The library's own loading view is opaque white in both themes.
 function renderNothing() {
@@ -24,6 +24,12 @@ export const WikiWebView = observer(function WikiWebView() {
     wikiView.handleLoadError(event.nativeEvent);
   }
 
+  // iOS has cancelled the load, and reports no end for it.
+  function handleDownload({nativeEvent}) {
+    wikiView.handleLoadEnd({url: wikiView.url});
+    webLinks.openInSystem(nativeEvent.downloadUrl);
+  }
+
   return (
     <View aria-hidden={wikiView.failure !== null} style={styles.container}>
       <WebView
@@ -34,6 +40,8 @@ export const WikiWebView = observer(function WikiWebView() {
         renderLoading={renderNothing}
         pullToRefreshEnabled={!wikiView.mayHaveUnsavedEdits}
         hideKeyboardAccessoryView
+        // `Screen` already shrinks the view for the keyboard.
+        removeIosKeyboardObserver
         keyboardDisplayRequiresUserAction={false}
         decelerationRate="normal"
         allowsInlineMediaPlayback
@@ -42,6 +50,7 @@ export const WikiWebView = observer(function WikiWebView() {
         allowsLinkPreview={false}
         onShouldStartLoadWithRequest={webLinks.shouldStartLoad}
         onOpenWindow={event => webLinks.followLink(event.nativeEvent.targetUrl)}
+        onFileDownload={handleDownload}
         onNavigationStateChange={wikiView.handleNavigationState}
         onLoadProgress={event =>
           wikiView.setLoadProgress(event.nativeEvent.progress)

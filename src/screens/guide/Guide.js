@@ -1,9 +1,9 @@
+import {useEffect} from 'react';
 import {BackHandler, StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {TextButton} from '../../components/buttons/text_button';
 import {StepIndicator} from '../../components/guide/step_indicator';
-import {useBackButton} from '../../components/hooks/use_back_button';
 import {useStore} from '../../components/hooks/use_store';
 import {Introduction} from '../../components/layout/introduction';
 import {Notice} from '../../components/layout/notice';
@@ -54,11 +54,20 @@ const STEP_COMPONENTS = {
   reload: ReloadStep,
 };
 
-export const GuideScreen = observer(function GuideScreen() {
+export const GuideScreen = observer(function GuideScreen({navigation}) {
   const {step} = useStore().guide;
   const StepComponent = STEP_COMPONENTS[step];
   // Only the editor is below the guide, and it is not usable yet.
-  useBackButton(BackHandler.exitApp);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (event.data.action.type === 'GO_BACK') {
+          event.preventDefault();
+          BackHandler.exitApp();
+        }
+      }),
+    [navigation],
+  );
   return (
     <Screen>
       <SafeAreaView edges={['top']} style={styles.content}>

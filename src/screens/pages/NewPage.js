@@ -40,12 +40,12 @@ export const NewPageScreen = observer(function NewPageScreen({
   async function handleCreate() {
     const values = {...form.values, copiedBody, project: session.activeProject};
     setChecking(true);
-    const problem = await newPage.checkForm(values);
+    const validationError = await newPage.checkForm(values);
     setChecking(false);
-    form.setErrors(problem?.errors ?? {});
-    setExistingPage(problem?.existingPage);
+    form.setErrors(validationError?.errors ?? {});
+    setExistingPage(validationError?.existingPage);
     // The user may have closed the form during the check.
-    if (!problem && navigation.isFocused()) {
+    if (!validationError && navigation.isFocused()) {
       form.allowClosing();
       newPage.createPage(values);
     }

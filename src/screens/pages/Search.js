@@ -26,7 +26,7 @@ export const SearchScreen = observer(function SearchScreen({route}) {
             defaultValue={initialQuery}
             onChangeText={text => search.setQuery(text)}>
             {search.isLoading ? (
-              <ActivityIndicator aria-label={t('common.loading')} />
+              <ActivityIndicator accessibilityLabel={t('common.loading')} />
             ) : null}
           </SearchField>
         </View>
