@@ -47,6 +47,7 @@ export const Search = types
     const {wikiBridge} = getEnv(self);
     let searchDevicePages = null;
     let requestCount = 0;
+    let typedQuery = '';
 
     function searchPinsAndRecentPages(query) {
       const {pageIndex, pins} = getRoot(self);
@@ -81,16 +82,17 @@ export const Search = types
       openSearch: flow(function* (query) {
         const {pageIndex, session, wikiNavigation} = getRoot(self);
         const project = session.activeProject;
+        typedQuery = query.trim();
         Object.assign(self, {
           project,
-          query: query.trim(),
+          query: typedQuery,
           matches: [],
           isLoading: true,
           loadError: null,
         });
         yield pageIndex.loadPages();
         searchDevicePages = null;
-        self.setQuery(self.query);
+        self.setQuery(typedQuery);
         try {
           yield wikiNavigation.queryWiki(
             'loadTitles',
@@ -100,29 +102,38 @@ export const Search = types
         } catch (error) {
           self.loadError = error;
         }
-        yield self.setQuery(self.query);
+        yield self.setQuery(typedQuery);
         self.isLoading = false;
       }),
 
       setQuery: flow(function* (text) {
         const query = text.trim();
         const requestNumber = ++requestCount;
-        self.query = query;
+        typedQuery = query;
+        // `query` changes with `matches`, so that a keystroke costs one render.
+        // The exception is a page that is busy with the titles and replies late.
+        if (self.isLoading) {
+          self.query = query;
+        }
         const matches = query
           ? yield searchProject(query).catch(() =>
               searchPinsAndRecentPages(query),
             )
           : [];
         if (requestNumber === requestCount) {
-          self.matches = matches;
+          Object.assign(self, {query, matches});
         }
       }),
 
       openTextSearch() {
         const {wikiNavigation, wikiView} = getRoot(self);
-        const {project, query} = self;
+        const {origin} = wikiView;
         wikiNavigation.openUrl(
-          buildTextSearchUrl({origin: wikiView.origin, project, query}),
+          buildTextSearchUrl({
+            origin,
+            project: self.project,
+            query: typedQuery,
+          }),
         );
       },
     };
