@@ -104,6 +104,11 @@ test.each([
     /item 2 of “Pins”.*duplicates/,
   ],
   [
+    'pins a page twice',
+    changeBackup({pins: [pin, {...pin, id: 'b'}]}),
+    /item 2 of “Pins”.*duplicates/,
+  ],
+  [
     'repeats a trigger',
     changeBackup({snippets: [snippet, {...snippet, id: 'b'}]}),
     /already has this trigger/,

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {app, buildPagePin, launchApp} from '../support/app';
+import {app, buildPagePin, launchApp, recreateActivity} from '../support/app';
 import {
   chooseMenuItem,
   fillField,
@@ -8,6 +8,7 @@ import {
   setSwitch,
   swipeToDelete,
 } from '../support/controls';
+import {databaseFaults} from '../support/database_double';
 import {device, openLink} from '../support/device';
 
 function launchWithPins(titles) {
@@ -41,6 +42,28 @@ test('Undo returns a deleted pin to its index', async () => {
   await pressButton('Undo');
 
   expect(getWidgetTitles()).toBe('ABC');
+});
+
+test('Undo keeps the order after an earlier record has left the list', async () => {
+  await launchWithPins('ABC');
+  await pressButton('Pinboard');
+  swipeToDelete('B');
+  // The wiki merged page A into C.
+  app.store.pins.renamePage({project: 'demo', title: 'A'}, 'C');
+
+  await pressButton('Undo');
+
+  expect(getWidgetTitles()).toBe('BC');
+});
+
+test('a change that is not stored yet outlives an Android activity', async () => {
+  await launchWithPins('A');
+  databaseFaults.failsToWrite = true;
+  await addLinkPin('https://example.com');
+
+  await recreateActivity();
+
+  expect(getWidgetTitles()).toBe('ALink');
 });
 
 test.each([

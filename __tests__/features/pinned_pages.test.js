@@ -23,6 +23,14 @@ test('titles that the wiki treats as one page are one pin', async () => {
   expect(device.widgetPins).toEqual([]);
 });
 
+test('Undo adds no second pin to a page that was pinned again', async () => {
+  await launchWithPins(buildPagePin('My ideas'));
+
+  await pressButton('Unpin', 'Pin', 'Undo');
+
+  expect(app.store.pins.records.length).toBe(1);
+});
+
 test('a long title is shortened in the label and not in the target', async () => {
   const title = '長'.repeat(240);
   await launchOnWiki({page: [title]});

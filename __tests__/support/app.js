@@ -34,17 +34,26 @@ export function endApp() {
   renderResult = null;
 }
 
-/** Ends the app and starts it again with what it stored. */
-export async function restartApp({launchUrl = null} = {}) {
+async function remountApp(services, launchUrl = null) {
   endApp();
   device.launchUrl = launchUrl;
-  app.services = createServices(app.serviceOptions);
+  app.services = services;
   const createSpy = jest.spyOn(RootStore, 'create');
   renderResult = render(<App services={app.services} />);
   const store = createSpy.mock.results[0].value;
   createSpy.mockRestore();
   app.store = store;
   await when(() => store.status !== 'loading');
+}
+
+/** Ends the app and starts it again with what it stored. */
+export function restartApp({launchUrl} = {}) {
+  return remountApp(createServices(app.serviceOptions), launchUrl);
+}
+
+/** Android mounts the app again in the same process, with the same services. */
+export function recreateActivity() {
+  return remountApp(app.services);
 }
 
 /**

@@ -23,26 +23,29 @@ export class Storage {
   /**
    * Returns `{entries, unreadableCount}`. A value is unreadable if it is
    * damaged, has another schema version or fails `isValidEntry(key, value)`.
+   * `entries` includes staged values, which can outlive the store that made them.
    */
   readEntries(isValidEntry) {
     return this.#enqueueTask(async () => {
       const allKeys = await this.#database.getAllKeys();
       const keys = allKeys.filter(key => !key.startsWith(PRESERVED_PREFIX));
       const texts = await this.#readTexts(keys);
-      const entries = [];
+      const storedEntries = [];
       this.#unreadableKeys.clear();
       for (const key of keys) {
         const {schemaVersion, value} = parseJsonObject(texts[key]) ?? {};
         const isDecoded =
           schemaVersion === SCHEMA_VERSION && value !== undefined;
         if (isDecoded && value === null) {
-          this.stageValue(key, null);
+          this.stageValue(key, this.#stagedValues.get(key) ?? null);
         } else if (isDecoded && isValidEntry(key, value)) {
-          entries.push([key, value]);
+          storedEntries.push([key, value]);
         } else {
           this.#unreadableKeys.add(key);
         }
       }
+      const values = new Map([...storedEntries, ...this.#stagedValues]);
+      const entries = [...values].filter(([, value]) => value !== null);
       return {entries, unreadableCount: this.#unreadableKeys.size};
     });
   }

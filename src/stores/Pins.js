@@ -11,18 +11,29 @@ function buildLabel(pageTitle) {
   return truncateText(pageTitle, PIN_RULES.title.maxLength);
 }
 
+function findPagePin(pins, page) {
+  return pins.find(
+    ({kind, project, target}) =>
+      kind === 'page' &&
+      getPageKey({project, title: target}) === getPageKey(page),
+  );
+}
+
+function findDuplicatePage({kind, project, target}, otherPins) {
+  return kind === 'page' && findPagePin(otherPins, {project, title: target})
+    ? {form: t('validation.duplicateRecord')}
+    : {};
+}
+
 export const Pins = createRecordList('Pins', {
   Model: Pin,
   rules: PIN_RULES,
   maxCount: 50,
+  findConflicts: findDuplicatePage,
 })
   .views(self => ({
     findPagePin(page) {
-      return self.records.find(
-        ({kind, project, target}) =>
-          kind === 'page' &&
-          getPageKey({project, title: target}) === getPageKey(page),
-      );
+      return findPagePin(self.records, page);
     },
   }))
   .actions(self => ({

@@ -115,12 +115,18 @@ export function createRecordList(
       /** Deletes a record and offers to undo that. */
       deleteRecord(id, message) {
         const fields = self.getFields(id);
-        const index = self.records.findIndex(record => record.id === id);
         if (!self.recordsById.delete(id)) {
           return;
         }
-        const restoreRecord = () =>
-          self.saveRecordOrReport(fields) && self.moveRecord(id, index);
+        function restoreRecord() {
+          // Earlier records, such as delivered notes, may have left the list.
+          const index = self.records.filter(
+            ({order}) => order < fields.order,
+          ).length;
+          if (self.saveRecordOrReport(fields)) {
+            self.moveRecord(id, index);
+          }
+        }
         getRoot(self).toasts.showOffer(message, {
           label: t('common.undo'),
           onPress: restoreRecord,
