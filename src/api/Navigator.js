@@ -9,6 +9,7 @@ import {SheetManager} from 'react-native-actions-sheet';
 export class Navigator {
   containerRef = createNavigationContainerRef();
   #deferredActions = [];
+  #resolversBySheetId = new Map();
 
   /** The container's `onReady`. A launch link is handled before it mounts. */
   handleReady = () => {
@@ -31,10 +32,22 @@ export class Navigator {
     return this.containerRef.current?.getCurrentRoute()?.name === 'Editor';
   }
 
-  /** Resolves with the user's choice, or undefined if the sheet is dismissed. */
-  async showSheet(sheetId, payload) {
-    const result = await SheetManager.show(sheetId, {payload});
-    return result?.choice;
+  /**
+   * Resolves with the user's choice, or undefined if the sheet is dismissed or
+   * requested again: one choice never reaches two callers.
+   */
+  showSheet(sheetId, payload) {
+    this.#resolversBySheetId.get(sheetId)?.();
+    return new Promise(resolve => {
+      this.#resolversBySheetId.set(sheetId, resolve);
+      SheetManager.show(sheetId, {
+        // By default a sheet is nested in an open one, and is unmounted with it
+        // without a result.
+        context: 'global',
+        // A sheet that has just closed opens again only for a new payload object.
+        payload: {...payload},
+      }).then(result => resolve(result?.choice));
+    });
   }
 
   #dispatchAction = action => {

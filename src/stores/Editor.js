@@ -47,9 +47,17 @@ export const Editor = types
 
       /** Sends an edit request, which leaves the editor focused. */
       sendEdit: flow(function* (page, type, payload, options) {
-        const {hasFocus} = getRoot(self).wikiView;
+        const {hasFocus, page: openPage} = getRoot(self).wikiView;
         if (!page) {
           throw new AppError('noPage', `${type} needs an open page`);
+        }
+        // A reload keeps the page's id, but moves the caret to the title line.
+        if (
+          page.pageId === openPage?.pageId &&
+          page.documentId !== openPage.documentId
+        ) {
+          const message = `${type} was prepared for document ${page.documentId}`;
+          throw new AppError('documentEnded', message);
         }
         if (!hasFocus) {
           wikiBridge.requestFocus();

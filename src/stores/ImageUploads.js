@@ -10,7 +10,7 @@ const DESTINATIONS = ['gyazo', 'gcs'];
 
 /**
  * The second half of the image flow: upload and insert. An upload is
- * `{image, page, documentId, destination}`, and has one toast at a time.
+ * `{image, page, destination}`, and has one toast at a time.
  */
 export const ImageUploads = types.model('ImageUploads').actions(self => {
   const {imagePicker, imageUploader, navigator, projectUploader} = getEnv(self);
@@ -122,11 +122,11 @@ export const ImageUploads = types.model('ImageUploads').actions(self => {
     }
   }
 
-  function isCaretAvailable({page, documentId}) {
+  function isCaretAvailable({page}) {
     const {wikiView} = getRoot(self);
     return (
       navigator.isEditorShown() &&
-      wikiView.documentId === documentId &&
+      wikiView.documentId === page.documentId &&
       wikiView.page?.pageId === page.pageId
     );
   }

@@ -30,13 +30,12 @@ export const Images = types.model('Images').actions(self => {
 
   return {
     addImage: flow(function* (page) {
-      const {imageUploads, toasts, wikiView} = getRoot(self);
-      const {documentId} = wikiView;
+      const {imageUploads, toasts} = getRoot(self);
       try {
         const image = yield chooseImage();
         if (image) {
           // The user keeps editing during the upload.
-          imageUploads.startUpload({image, page, documentId});
+          imageUploads.startUpload({image, page});
         }
       } catch (error) {
         if (!PERMISSION_ERROR_CODES.includes(error.code)) {

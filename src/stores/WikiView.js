@@ -58,17 +58,21 @@ export const WikiView = types
     get mayHaveUnsavedEdits() {
       return self.hasFocus || self.pageState?.isSaving === true;
     },
-    /** `{pageId, project, title}`, or null. Without hooks `pageId` is null. */
+    /**
+     * `{documentId, pageId, project, title}`, or null. Without hooks `pageId` is
+     * null.
+     */
     get page() {
-      const {pageId, project, title} = self.pageState ?? {};
+      const {documentId, pageId, project, title} = self.pageState ?? {};
       if (self.failure) {
         return null;
       }
       if (pageId && project) {
-        return {pageId, project, title};
+        return {documentId, pageId, project, title};
       }
       return self.hasMissingHooks && self.location?.kind === 'page'
         ? {
+            documentId,
             pageId: null,
             project: self.location.project,
             title: self.location.title,
@@ -92,6 +96,9 @@ export const WikiView = types
       unmountWebView() {
         wikiBridge.disconnectDocument();
         self.source = null;
+        self.loadingUrl = null;
+        self.hasHistory = false;
+        self.loadProgress = 1;
       },
       setPageState(pageState) {
         if (pageState && !self.pageState) {
