@@ -15,9 +15,34 @@ const MAX_PAGE_LINE_COUNT = 40000;
  */
 export const NoteDelivery = types.model('NoteDelivery').actions(self => {
   const {deliveryBridge} = getEnv(self);
+  // Undo can restore a note after a later one has written the same text.
+  const noteIdsByLineId = new Map();
 
-  function fetchSavedPage({project, title}) {
-    return deliveryBridge.sendRequest('getSavedPage', {project, title});
+  // The wiki gives each view of a missing page its own id, and stores the second
+  // one that is edited as "<title>_2".
+  function isOpenAsNewPage(note) {
+    const {page, pageState} = getRoot(self).wikiView;
+    return (
+      page?.title &&
+      pageState.isPersistent === false &&
+      getPageKey(page) === getPageKey(note)
+    );
+  }
+
+  async function fetchSavedPage(note) {
+    const {wikiNavigation, wikiView} = getRoot(self);
+    const savedPage = await deliveryBridge.sendRequest('getSavedPage', {
+      project: note.project,
+      title: note.title,
+    });
+    const isEditorStale =
+      savedPage &&
+      isOpenAsNewPage(note) &&
+      wikiView.page.pageId !== savedPage.pageId;
+    if (isEditorStale && !wikiView.loadingUrl) {
+      wikiNavigation.reloadPage();
+    }
+    return savedPage;
   }
 
   async function fetchAuthor(note) {
@@ -87,6 +112,7 @@ export const NoteDelivery = types.model('NoteDelivery').actions(self => {
     const lineIds = await deliveryBridge.sendRequest('appendLines', payload, {
       timeoutMs: APPEND_TIMEOUT_MS,
     });
+    lineIds.forEach(id => noteIdsByLineId.set(id, note.id));
     // The acknowledgement can be lost, so only the server's page decides.
     await deliveryBridge
       .sendRequest('waitForSave', {}, {timeoutMs: SAVE_TIMEOUT_MS})
@@ -102,15 +128,20 @@ export const NoteDelivery = types.model('NoteDelivery').actions(self => {
   }
 
   async function attemptDelivery(note) {
-    const {deliveryView} = getRoot(self);
+    const {deliveryView, wikiView} = getRoot(self);
     deliveryView.openView(note);
     await deliveryView.waitForState(() => true);
     const user = await fetchAuthor(note);
     const savedPage = await fetchSavedPage(note);
+    if (!savedPage && isOpenAsNewPage(note) && wikiView.mayHaveUnsavedEdits) {
+      throw new AppError('notSaved', `The editor is creating "${note.title}"`);
+    }
     const baseline = await storeBaseline(note, savedPage);
     const texts = findMissingTexts({
       expectedTexts: [...baseline.templateLines, ...splitNoteLines(note.text)],
-      savedLines: savedPage?.lines ?? [],
+      savedLines: (savedPage?.lines ?? []).filter(
+        ({id}) => (noteIdsByLineId.get(id) ?? note.id) === note.id,
+      ),
       baselineLineIds: baseline.lineIds,
       userId: user.id,
     });

@@ -24,7 +24,14 @@ export const Outbox = createRecordList('Outbox', {
     otherUser: null,
     isPaused: false,
   }))
+  .views(self => ({
+    /** The failure code of each waiting note, or undefined before an attempt. */
+    get waitingCodes() {
+      return self.records.map(({id}) => self.failureCodes[id]);
+    },
+  }))
   .actions(self => {
+    const {deleteRecord} = self;
     let isRunning = false;
     let isRunRequested = false;
     let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -67,8 +74,7 @@ export const Outbox = createRecordList('Outbox', {
     }
 
     function scheduleRetry() {
-      const codes = self.records.map(({id}) => self.failureCodes[id]);
-      const canRecover = codes.some(
+      const canRecover = self.waitingCodes.some(
         code => code && !USER_FAILURE_CODES.includes(code),
       );
       if (canRecover && !self.isPaused) {
@@ -98,6 +104,11 @@ export const Outbox = createRecordList('Outbox', {
       sendNotes() {
         retryDelayMs = FIRST_RETRY_DELAY_MS;
         runDelivery();
+      },
+      /** The deleted note may have held back later notes for its page. */
+      deleteRecord(id, message) {
+        deleteRecord(id, message);
+        self.sendNotes();
       },
       setPaused(isPaused) {
         self.isPaused = isPaused;
