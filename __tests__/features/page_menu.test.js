@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {app} from '../support/app';
 import {fillField, findButton, pressButton} from '../support/controls';
 import {device, openLink, pressAndroidBack} from '../support/device';
 import {
@@ -98,6 +99,18 @@ describe('find in page', () => {
     wiki.insertLineAsOtherUser('demo', 'A & B', 3, 'one more');
 
     expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  test('a result that arrives after the bar has closed is dropped', async () => {
+    const reply = app.store.find.stepMatch(1);
+    app.store.find.closeFind();
+    await reply;
+
+    await pressButton('Page Menu', 'Find in page');
+
+    expect(
+      await screen.findByRole('button', {name: 'Next match'}),
+    ).toBeDisabled();
   });
 
   test('the find bar closes when another page opens', async () => {

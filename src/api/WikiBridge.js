@@ -36,6 +36,10 @@ export class WikiBridge {
   /** The web view's `ref`. */
   setWebView = webView => {
     this.#webView = webView;
+    // A web view can announce its document again until React has removed it.
+    if (!webView) {
+      this.disconnectDocument();
+    }
   };
 
   /** The web view's `onMessage`. Iframes and other sites can also post here. */

@@ -11,7 +11,7 @@ export const Find = types
 
     const requestResult = flow(function* (type, payload) {
       try {
-        self.result = yield wikiBridge.sendRequest(type, payload);
+        self.setResult(yield wikiBridge.sendRequest(type, payload));
       } catch (error) {
         getRoot(self).toasts.showError(error);
       }
@@ -37,7 +37,8 @@ export const Find = types
         return requestResult('stepFind', {step});
       },
       setResult(result) {
-        self.result = result;
+        // A reply can arrive after the bar has closed.
+        self.result = self.isOpen ? result : NO_MATCHES;
       },
       startSubscriptions() {
         const {wikiView} = getRoot(self);

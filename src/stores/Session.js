@@ -32,8 +32,11 @@ export const Session = types
       refreshAccount: flow(function* () {
         try {
           const user = yield wikiBridge.sendRequest('getUser');
+          const knownProjects = user?.id === self.user?.id ? self.projects : [];
           self.projects = user
-            ? yield wikiBridge.sendRequest('getProjects').catch(() => [])
+            ? yield wikiBridge
+                .sendRequest('getProjects')
+                .catch(() => knownProjects)
             : [];
           self.user = user;
           if (user) {
@@ -87,10 +90,11 @@ export const Session = types
         wikiView.unmountWebView();
         outbox.setPaused(true);
         try {
-          yield pageIndex.clearPages();
+          // Signing out goes first, so that a full disk cannot prevent it.
           yield nativeApi.clearWebData();
           self.user = null;
           self.projects = [];
+          yield pageIndex.clearPages();
           toasts.showMessage(t('settings.cleared'));
         } catch {
           toasts.showMessage(t('settings.clearFailed'));
@@ -100,12 +104,19 @@ export const Session = types
       }),
 
       startSubscriptions() {
-        const {wikiView} = getRoot(self);
+        const {outbox, wikiView} = getRoot(self);
         return [
           // Signing in or out always loads a document.
           reaction(
             () => wikiView.documentId,
             documentId => documentId && self.refreshAccount(),
+          ),
+          // A session can also expire while its document stays open.
+          reaction(
+            () =>
+              wikiView.failure?.code === 'signedOut' ||
+              outbox.waitingCodes.includes('signedOut'),
+            isSignedOut => isSignedOut && self.refreshAccount(),
           ),
           systemApi.addAppStateListener('active', self.refreshAccount),
         ];

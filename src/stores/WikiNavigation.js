@@ -50,6 +50,10 @@ export const WikiNavigation = types
         if (isLatest && code !== 'documentEnded') {
           wikiView.setFailure({code, url});
         }
+        // Retry would otherwise ask the same unresponsive document again.
+        if (isLatest && code === 'timeout') {
+          self.checkBridge();
+        }
       }
     }
 
@@ -57,6 +61,8 @@ export const WikiNavigation = types
       const {wikiView} = self;
       if (wikiView.pageState) {
         wikiView.setLoadingUrl(url);
+        // An unresponsive document would ignore `loadUrl` with no error.
+        self.checkBridge();
         wikiBridge.loadUrl(url);
       } else {
         wikiView.mountWebView(url);
@@ -196,7 +202,9 @@ export const WikiNavigation = types
       /** Resolves once `isReached()` holds. Rejects if the load fails first. */
       waitForLoad: flow(function* (isReached) {
         const {wikiView} = self;
-        yield when(() => isReached() || wikiView.failure !== null, {
+        const hasEnded = () =>
+          wikiView.failure !== null || getRoot(self).status === 'stopped';
+        yield when(() => isReached() || hasEnded(), {
           timeout: LOAD_TIMEOUT_MS,
         }).catch(() => {});
         if (!isReached()) {
