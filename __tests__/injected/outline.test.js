@@ -132,3 +132,19 @@ describe('hardware keys', () => {
     expect(await session.getMarkedLines()).toEqual(['Title', ...expectedBody]);
   });
 });
+
+test('changeIndent updates several lines with no text in the textarea', async () => {
+  await session.openPage(['Title', 'a^a', 'b|b']);
+  await session.evaluate(() => {
+    const {Page} = window.cosense;
+    const {updateLine} = Page;
+    window.inputValues = [];
+    Page.updateLine = (text, index) => {
+      updateLine(text, index);
+      window.inputValues.push(document.getElementById('text-input').value);
+    };
+  });
+  await session.sendRequest('changeIndent', {direction: 'in'});
+  expect(await session.evaluate(() => window.inputValues)).toEqual(['', '']);
+  expect(await session.getMarkedLines()).toEqual(['Title', ' a^a', ' b|b']);
+});

@@ -6,7 +6,7 @@ import {
   getTexts,
   mapRange,
 } from '../editor/positions';
-import {selectRange} from '../editor/selection';
+import {collapseSelection, selectRange} from '../editor/selection';
 import {assertBodyLine} from '../editor/verification';
 import {spliceLines} from '../editor/writing';
 
@@ -15,6 +15,11 @@ const QUOTE_PREFIX = /^(\s*)> ?/;
 /** Replaces the selected lines, and keeps the selection on the same text. */
 async function rewriteLines({page, selection}, rewriteTexts) {
   const texts = rewriteTexts(getTexts(getRangeLines(page.lines, selection)));
+  // The wiki keeps the selected text in its textarea. Copying it there after
+  // each line's update would take quadratic time.
+  if (texts.length > 1) {
+    collapseSelection();
+  }
   const writtenPage = await spliceLines(page, {
     index: selection.start.line,
     count: texts.length,

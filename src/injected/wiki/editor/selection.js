@@ -136,10 +136,18 @@ function pressArrowsWhile(getOrder, [backward, forward], extendsSelection) {
   }
 }
 
+/** Leaves the caret at the anchor, from which `selectRange` starts. */
+export function collapseSelection() {
+  const {anchor, head} = getSelectionPoints();
+  const order = comparePoints(anchor, head);
+  if (order !== 0) {
+    pressArrowKey(order < 0 ? 'left' : 'right');
+  }
+}
+
 function approachByKeys(page, target, extendsSelection) {
-  const {head} = getSelectionPoints();
-  if (!extendsSelection && !isSelected(head, head)) {
-    pressArrowKey('right');
+  if (!extendsSelection) {
+    collapseSelection();
   }
   if (estimateDistance(page.lines, target) > MAX_ARROW_DISTANCE) {
     const compareLines = point => point.line - target.line;
