@@ -1,4 +1,6 @@
 // An in-memory AsyncStorage whose reads and writes can be made to fail.
+import {device} from './device';
+
 const databases = new Map();
 
 export const databaseFaults = {};
@@ -53,6 +55,7 @@ export function createAsyncStorage(name) {
   async function writeTexts(applyWrite) {
     throwIf(databaseFaults.failsToWrite, 'The disk is full');
     applyWrite();
+    device.events.emit('databaseWrite', name);
   }
   return {
     async getAllKeys() {

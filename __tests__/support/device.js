@@ -24,7 +24,7 @@ function createState() {
     pickedFile: null,
     savedFiles: [],
     backHandlers: [],
-    // Emits 'url' and 'appState'.
+    // Emits 'url', 'appState' and 'databaseWrite'.
     events: new EventEmitter(),
     // The Playwright context that holds the web views' cookies.
     browserContext: null,
