@@ -106,7 +106,7 @@ test.each([
   [
     'pins a page twice',
     changeBackup({pins: [pin, {...pin, id: 'b'}]}),
-    /item 2 of “Pins”.*duplicates/,
+    /item 2 of “Pins”.*already pinned/,
   ],
   [
     'repeats a trigger',

@@ -48,7 +48,7 @@ describe('while the editor shows the missing destination page', () => {
     app.store.draft.setText('note');
     app.store.draft.saveDraft();
     await waitFor(() =>
-      expect(app.store.outbox.waitingCodes).toEqual(['notSaved']),
+      expect(app.store.outbox.waitingCodes).toEqual(['pageBeingCreated']),
     );
 
     await typeText('\ntyped');

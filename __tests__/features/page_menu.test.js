@@ -119,3 +119,13 @@ describe('find in page', () => {
     expect(await findButton('Pinboard')).toBeOnTheScreen();
   });
 });
+
+test('screen readers skip the editor while the sheet is open', async () => {
+  await launchOnWiki({platform: 'android', page: PAGE});
+
+  await pressButton('Page Menu');
+
+  await waitFor(() =>
+    expect(screen.queryByRole('button', {name: 'Pinboard'})).toBeNull(),
+  );
+});

@@ -142,3 +142,16 @@ test('built-in commands that a stored toolbar lacks are added after its buttons'
 
   expect(getToolbarLabels().slice(0, 2)).toEqual(['Paste', 'Link brackets']);
 });
+
+test('a double tap on Save adds one record', async () => {
+  await launchApp();
+  await pressButton('Settings', 'Stock phrases', 'Add phrase');
+  await fillField('Label', 'Thanks');
+  await fillField('Text', 'Thank you');
+  const {onPress} = screen.UNSAFE_getByProps({label: 'Save'}).props;
+
+  onPress();
+  onPress();
+
+  expect(app.store.phrases.records).toHaveLength(1);
+});

@@ -1,4 +1,4 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {SCRIPT_EXAMPLES} from '../../src/utils/script_examples';
 import {app} from '../support/app';
 import {pressButton, waitForToast} from '../support/controls';
@@ -191,4 +191,14 @@ test('the next run recreates a sandbox whose process ended', async () => {
   await pressButton('Button');
 
   await expectSavedPage(['Page', 'pearXX', 'apple']);
+});
+
+test("an error that is too long for Android's toast is shown whole by the app", async () => {
+  const message = '長いエラー'.repeat(8);
+  const menuItems = [{label: 'Item', script: `throw new Error('${message}')`}];
+  await launchOnWiki({platform: 'android', page: PAGE, records: {menuItems}});
+
+  await pressButton('Page Menu', 'Item');
+
+  expect(await screen.findByText(`Error: ${message}`)).toBeOnTheScreen();
 });

@@ -6,7 +6,9 @@ import {
   clickInPage,
   getBrowserPage,
   getDocumentLoads,
+  getEditorTab,
   launchOnWiki,
+  waitForNewDocument,
   waitForPage,
   wiki,
 } from '../support/wiki';
@@ -157,3 +159,21 @@ test("a message from the wiki's iframe has no effect", async () => {
 
   await expectOpenedUrls([`${wiki.externalOrigin}/real`]);
 });
+
+test.each([
+  ['a reload', () => pressButton('Page Menu', 'Reload')],
+  ['a recovery', () => getEditorTab().terminateProcess()],
+])(
+  '%s does not repeat a URL with a body that Android loaded unasked',
+  async (description, loadAgain) => {
+    await launchOnWiki({platform: 'android', page: ['Log']});
+    await getBrowserPage().evaluate(
+      "history.replaceState(null, '', '?body=x')",
+    );
+    await waitFor(() => expect(app.store.wikiView.url).toContain('?body=x'));
+
+    await waitForNewDocument(loadAgain);
+
+    expect(getDocumentLoads()).toEqual(['/demo/Log', '/demo/Log']);
+  },
+);

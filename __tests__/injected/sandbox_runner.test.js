@@ -98,18 +98,18 @@ describe('web view', () => {
 
   test('fails the run if its process ends during the script', async () => {
     const {host, result} = await startRun();
-    host.connection.close();
+    host.connection.closeConnection();
     expect(await result).toEqual(SANDBOX_FAILURE);
   });
 
   test('is not recreated until a run needs it', async () => {
-    (await createIdleHost()).connection.close();
+    (await createIdleHost()).connection.closeConnection();
     await advanceTime();
     expect(runner.getConnection()).toBeNull();
   });
 
   test('is recreated by the run after its process ended', async () => {
-    (await createIdleHost()).connection.close();
+    (await createIdleHost()).connection.closeConnection();
     const {result} = await queueRun();
     loadHost().completeRun();
     expect((await result).ok).toBe(true);
@@ -127,9 +127,9 @@ describe('web view', () => {
 
   test('is unaffected by a late event of its predecessor', async () => {
     const oldHost = await createIdleHost();
-    oldHost.connection.close();
+    oldHost.connection.closeConnection();
     const {host} = await startRun();
-    oldHost.connection.close();
+    oldHost.connection.closeConnection();
     expect(runner.getConnection()).toBe(host.connection);
   });
 });

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {
   CommonActions,
   StackActions,
@@ -36,7 +37,8 @@ export class Navigator {
    * Resolves with the user's choice, or undefined if the sheet is dismissed or
    * requested again: one choice never reaches two callers.
    */
-  showSheet(sheetId, payload) {
+  showSheet(sheetId) {
+    Keyboard.dismiss();
     this.#resolversBySheetId.get(sheetId)?.();
     return new Promise(resolve => {
       this.#resolversBySheetId.set(sheetId, resolve);
@@ -45,7 +47,7 @@ export class Navigator {
         // without a result.
         context: 'global',
         // A sheet that has just closed opens again only for a new payload object.
-        payload: {...payload},
+        payload: {},
       }).then(result => resolve(result?.choice));
     });
   }

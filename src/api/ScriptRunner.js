@@ -65,7 +65,7 @@ export class ScriptRunner {
     const connection = this.#connection;
     const attempt = await runInSandbox(connection, request, startTimeoutMs);
     if (!attempt.hasStarted) {
-      connection.close();
+      connection.closeConnection();
     }
     return attempt;
   }

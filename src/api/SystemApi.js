@@ -2,6 +2,9 @@ import {Alert, AppState, Linking, Platform, Share} from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import Toast from 'react-native-simple-toast';
 
+const ANDROID_TOAST_COLUMN_COUNT = 60;
+const WIDE_CHARACTER = /[\u3000-\uffff]/g;
+
 /** The services of the OS that React Native and its libraries expose. */
 export class SystemApi {
   readClipboard() {
@@ -10,6 +13,12 @@ export class SystemApi {
 
   writeClipboard(text) {
     Clipboard.setString(text);
+  }
+
+  /** Android 12 and later cut a toast after two lines. */
+  canShowToast(message) {
+    const columnCount = message.replace(WIDE_CHARACTER, '  ').length;
+    return Platform.OS === 'ios' || columnCount <= ANDROID_TOAST_COLUMN_COUNT;
   }
 
   showToast(message) {

@@ -46,7 +46,7 @@ export function createSandboxConnection({key, onClose}) {
   }
 
   /** Discards the web view and fails the active run. */
-  function close() {
+  function closeConnection() {
     isReady = false;
     activeRun?.onMessage({
       type: 'failed',
@@ -62,6 +62,6 @@ export function createSandboxConnection({key, onClose}) {
     stopRun,
     setWebView,
     receiveMessage,
-    close,
+    closeConnection,
   };
 }

@@ -419,6 +419,7 @@ export const en = {
   },
   validation: {
     invalidRecord: 'A field is missing, too long or of the wrong type.',
+    duplicatePin: 'This page is already pinned.',
     duplicateRecord: 'It duplicates an earlier item.',
     tooManyLines: 'Use at most {{maxCount}} lines.',
     required: 'This cannot be blank.',
@@ -482,6 +483,7 @@ export const en = {
     projectChanged: 'Go back to the image’s project to upload it.',
     otherAccount:
       'This note was saved under another account. Retry to send it from this one.',
+    pageBeingCreated: 'Waiting until you finish editing this new page.',
     notSaved: 'Cosense has not confirmed this note yet.',
     pageTooLong: 'The page has more than 40,000 lines.',
     storageFailed: 'This device could not store the note. Free some space.',

@@ -420,6 +420,7 @@ export const ja = {
   },
   validation: {
     invalidRecord: '値がないか、長すぎるか、形式が違います。',
+    duplicatePin: 'このページはピン留め済みです。',
     duplicateRecord: '前の項目と重複しています。',
     tooManyLines: '{{maxCount}}行以内で入力してください。',
     required: '入力してください。',
@@ -491,6 +492,7 @@ export const ja = {
     projectChanged: '元のプロジェクトに戻ってからアップロードしてください。',
     otherAccount:
       '別のアカウントで保存したメモです。再試行すると、このアカウントで送信できます。',
+    pageBeingCreated: '新しいページの編集が終わるのを待っています。',
     notSaved: 'Cosenseへの保存をまだ確認できていません。',
     pageTooLong: '追記先のページが40,000行を超えています。',
     storageFailed: 'メモを端末に保存できません。空き容量を確保してください。',

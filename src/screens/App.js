@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {observer} from 'mobx-react';
-import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {StoreContext} from '../components/hooks/use_store';
 import {createStyleHook, useThemeName} from '../components/hooks/use_theme';
 import {MessageView} from '../components/layout/message_view';
+import {SheetHost} from '../components/sheets/sheet_host';
 import '../components/sheets/sheets';
 import {DeliveryWebView} from '../components/web_views/delivery_web_view';
 import {ScriptWebView} from '../components/web_views/script_web_view';
@@ -41,9 +41,9 @@ export const App = observer(function App({services}) {
         <SafeAreaProvider>
           <KeyboardProvider>
             {store.status === 'ready' ? (
-              <SheetProvider>
+              <SheetHost>
                 <RootStack navigator={services.navigator} />
-              </SheetProvider>
+              </SheetHost>
             ) : null}
             {store.status === 'failed' ? (
               <MessageView

@@ -31,7 +31,7 @@ export const DailyPage = types
           now: new Date(),
           title: target.title,
         });
-        toasts.showOffer(t('daily.isNew'), {
+        toasts.showTimedToast('dailyTemplate', t('daily.isNew'), {
           label: t('daily.applyTemplate'),
           onPress: () =>
             newPage.openAndFillPage(target, body).catch(toasts.showError),

@@ -20,7 +20,7 @@ export const DeliveryView = types
     get bridge() {
       return getEnv(self).deliveryBridge;
     },
-    /** Embedded videos and sign-in providers are never loaded out of sight. */
+    /** Embedded videos and sign-in providers are never loaded in this view. */
     shouldStartLoad({url}) {
       return parseWikiUrl(url, getEnv(self).wikiOrigins) !== null;
     },

@@ -74,9 +74,9 @@ export const Editor = types
       }),
 
       /** Opens a sheet in place of the keyboard, and resolves with its choice. */
-      showSheet(sheetId, payload) {
+      showSheet(sheetId) {
         getRoot(self).wikiView.notifyPage('blurEditor');
-        return navigator.showSheet(sheetId, payload);
+        return navigator.showSheet(sheetId);
       },
 
       setSelecting(isSelecting) {

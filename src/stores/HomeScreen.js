@@ -41,7 +41,7 @@ export const HomeScreen = types
   }))
   .actions(self => ({
     startSubscriptions() {
-      const {nativeApi, quickActionsApi} = getEnv(self);
+      const {nativeApi, quickActionsApi, systemApi} = getEnv(self);
       const options = {equals: compareStructural, fireImmediately: true};
       const reportFailure = () =>
         getRoot(self).toasts.showMessage(t('errors.widgetFailed'));
@@ -55,6 +55,10 @@ export const HomeScreen = types
           () => self.quickActions,
           items => quickActionsApi.setItems(items),
           options,
+        ),
+        // Android ignores a change that is made while the app has no activity.
+        systemApi.addAppStateListener('active', () =>
+          quickActionsApi.setItems(self.quickActions),
         ),
       ];
     },

@@ -33,12 +33,18 @@ export const NewPage = types.model('NewPage').actions(self => {
       if (!(yield wikiNavigation.openPage(target))) {
         return;
       }
+      const isTargetShown = () =>
+        Boolean(wikiView.page?.title) &&
+        getPageKey(wikiView.page) === getPageKey(target);
+      const {navigationCount} = wikiNavigation;
+      const isSuperseded = () =>
+        wikiNavigation.navigationCount !== navigationCount;
       yield wikiNavigation.waitForLoad(
-        () =>
-          !wikiView.loadingUrl &&
-          Boolean(wikiView.page?.title) &&
-          getPageKey(wikiView.page) === getPageKey(target),
+        () => isSuperseded() || (isTargetShown() && !wikiView.loadingUrl),
       );
+      if (isSuperseded()) {
+        return;
+      }
       yield editor.sendEdit(
         wikiView.page,
         'fillNewPage',

@@ -134,7 +134,10 @@ export const NoteDelivery = types.model('NoteDelivery').actions(self => {
     const user = await fetchAuthor(note);
     const savedPage = await fetchSavedPage(note);
     if (!savedPage && isOpenAsNewPage(note) && wikiView.mayHaveUnsavedEdits) {
-      throw new AppError('notSaved', `The editor is creating "${note.title}"`);
+      throw new AppError(
+        'pageBeingCreated',
+        `The editor is creating "${note.title}"`,
+      );
     }
     const baseline = await storeBaseline(note, savedPage);
     const texts = findMissingTexts({

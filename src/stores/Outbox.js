@@ -56,7 +56,7 @@ export const Outbox = createRecordList('Outbox', {
       }
     });
 
-    // A note that must wait holds back the later notes for its page only.
+    // A note that must wait blocks the later notes for its page only.
     async function sendNotesInOrder() {
       const blockedPageKeys = new Set();
       const findNextNote = () =>
@@ -105,7 +105,7 @@ export const Outbox = createRecordList('Outbox', {
         retryDelayMs = FIRST_RETRY_DELAY_MS;
         runDelivery();
       },
-      /** The deleted note may have held back later notes for its page. */
+      /** The deleted note may have blocked later notes for its page. */
       deleteRecord(id, message) {
         deleteRecord(id, message);
         self.sendNotes();
@@ -122,7 +122,7 @@ export const Outbox = createRecordList('Outbox', {
         }
       },
       /** Lets the signed-in account send a note that another account saved. */
-      adoptNote: flow(function* (id) {
+      reassignNoteAccount: flow(function* (id) {
         const {dialogs} = getRoot(self);
         const user = self.otherUser;
         const isConfirmed = yield dialogs.askConfirmation(

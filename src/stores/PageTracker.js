@@ -8,7 +8,7 @@ const CHECK_INTERVAL_MS = 60 * 60 * 1000;
 const RECHECK_AGE_MS = 24 * CHECK_INTERVAL_MS;
 
 /**
- * Keeps the page index and the pins in step with the wiki, which announces
+ * Keeps the page index and the pins synchronized with the wiki, which announces
  * neither a rename nor a deletion.
  */
 export const PageTracker = types.model('PageTracker').actions(self => {

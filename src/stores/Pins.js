@@ -21,7 +21,7 @@ function findPagePin(pins, page) {
 
 function findDuplicatePage({kind, project, target}, otherPins) {
   return kind === 'page' && findPagePin(otherPins, {project, title: target})
-    ? {form: t('validation.duplicateRecord')}
+    ? {form: t('validation.duplicatePin')}
     : {};
 }
 

@@ -31,6 +31,7 @@ import {Toasts} from './Toasts';
 import {ToolButtons} from './ToolButtons';
 import {WebLinks} from './WebLinks';
 import {WikiNavigation} from './WikiNavigation';
+import {WikiRecovery} from './WikiRecovery';
 import {WikiView} from './WikiView';
 
 // A store may have `startSubscriptions()`, which runs once storage has loaded
@@ -67,6 +68,7 @@ const STORES = {
   toolButtons: ToolButtons,
   webLinks: WebLinks,
   wikiNavigation: WikiNavigation,
+  wikiRecovery: WikiRecovery,
   wikiView: WikiView,
 };
 

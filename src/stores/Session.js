@@ -83,7 +83,7 @@ export const Session = types
         const {dialogs, outbox, pageIndex, toasts, wikiNavigation, wikiView} =
           getRoot(self);
         const isConfirmed = yield dialogs.askConfirmation('clearWebData');
-        if (!isConfirmed || !(yield wikiNavigation.confirmLeaving())) {
+        if (!isConfirmed || !(yield wikiNavigation.confirmNavigation())) {
           return;
         }
         // A live page could write its cookies and caches again.

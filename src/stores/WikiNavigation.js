@@ -1,17 +1,15 @@
-import {reaction, when} from 'mobx';
+import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {AppError} from '../utils/app_error';
 import {buildPageUrl, parseUrl, parseWikiUrl} from '../utils/wiki_url';
 
 const SAVE_TIMEOUT_MS = 2000;
-const PING_TIMEOUT_MS = 5000;
 const LOAD_TIMEOUT_MS = 20000;
-const MIN_RECOVERY_INTERVAL_MS = 5000;
 
 /** Every navigation of the editor's web view that the app itself starts. */
 export const WikiNavigation = types
   .model('WikiNavigation')
-  .volatile(() => ({navigationCount: 0, lastRecoveryTime: 0}))
+  .volatile(() => ({navigationCount: 0}))
   .views(self => ({
     get wikiView() {
       return getRoot(self).wikiView;
@@ -22,7 +20,7 @@ export const WikiNavigation = types
     },
   }))
   .actions(self => {
-    const {navigator, systemApi, wikiBridge, wikiOrigins} = getEnv(self);
+    const {navigator, wikiBridge, wikiOrigins} = getEnv(self);
 
     /** Returns the title if the wiki can show `url` with no document load. */
     function findRoutableTitle(url) {
@@ -52,7 +50,7 @@ export const WikiNavigation = types
         }
         // Retry would otherwise ask the same unresponsive document again.
         if (isLatest && code === 'timeout') {
-          self.checkBridge();
+          getRoot(self).wikiRecovery.checkBridge();
         }
       }
     }
@@ -62,16 +60,26 @@ export const WikiNavigation = types
       if (wikiView.pageState) {
         wikiView.setLoadingUrl(url);
         // An unresponsive document would ignore `loadUrl` with no error.
-        self.checkBridge();
+        getRoot(self).wikiRecovery.checkBridge();
         wikiBridge.loadUrl(url);
       } else {
         wikiView.mountWebView(url);
       }
     }
 
+    // Android loads a refused URL anyway if the refusal takes over 250 ms.
+    function reloadDocument() {
+      const {url, mountWebView} = self.wikiView;
+      if (getRoot(self).webLinks.isBodyUrl(url)) {
+        mountWebView(url);
+      } else {
+        wikiBridge.reloadDocument();
+      }
+    }
+
     return {
-      /** Resolves true if the page's edits are saved or the user gives them up. */
-      confirmLeaving: flow(function* () {
+      /** Resolves true if the page's edits are saved or the user discards them. */
+      confirmNavigation: flow(function* () {
         try {
           const options = {timeoutMs: SAVE_TIMEOUT_MS};
           yield wikiBridge.sendRequest('waitForSave', {}, options);
@@ -91,7 +99,7 @@ export const WikiNavigation = types
         const needsSave = findRoutableTitle(url)
           ? wikiView.mayHaveUnsavedEdits
           : wikiView.pageState !== null;
-        if (needsSave && !(yield self.confirmLeaving())) {
+        if (needsSave && !(yield self.confirmNavigation())) {
           return false;
         }
         self.navigationCount++;
@@ -128,9 +136,9 @@ export const WikiNavigation = types
         wikiView.setPullProgress({progress: 0});
         if (wikiView.failure) {
           yield self.openUrl(wikiView.failure.url);
-        } else if (yield self.confirmLeaving()) {
+        } else if (yield self.confirmNavigation()) {
           wikiView.setShowsSettingsBanner(false);
-          wikiBridge.reloadDocument();
+          reloadDocument();
         }
       }),
 
@@ -142,7 +150,7 @@ export const WikiNavigation = types
         if (failure && pageState && pageState.layout !== 'error-page') {
           return;
         }
-        if (!mayHaveUnsavedEdits || (yield self.confirmLeaving())) {
+        if (!mayHaveUnsavedEdits || (yield self.confirmNavigation())) {
           self.navigationCount++;
           wikiBridge.goBack();
         }
@@ -150,52 +158,12 @@ export const WikiNavigation = types
 
       changeUserAgent: flow(function* (userAgent) {
         const {settings} = getRoot(self);
-        if (userAgent !== settings.userAgent && (yield self.confirmLeaving())) {
+        if (
+          userAgent !== settings.userAgent &&
+          (yield self.confirmNavigation())
+        ) {
           settings.updateSettings({userAgent});
           self.wikiView.mountWebView(self.wikiView.url);
-        }
-      }),
-
-      /** Restores the current page after the OS ended the content process. */
-      recoverPage() {
-        const {wikiView} = self;
-        const url =
-          wikiView.failure?.url ?? wikiView.loadingUrl ?? wikiView.url;
-        // A page that ends the process as it loads must not reload for ever.
-        if (Date.now() - self.lastRecoveryTime < MIN_RECOVERY_INTERVAL_MS) {
-          wikiView.unmountWebView();
-          wikiView.setFailure({code: 'processEnded', url});
-        } else {
-          wikiView.mountWebView(url);
-        }
-        self.lastRecoveryTime = Date.now();
-      },
-
-      /** iOS can end the content process in the background with no event. */
-      checkBridge: flow(function* () {
-        try {
-          const options = {timeoutMs: PING_TIMEOUT_MS};
-          yield wikiBridge.sendRequest('getState', {}, options);
-        } catch ({code}) {
-          if (
-            code === 'timeout' &&
-            (!self.wikiView.mayHaveUnsavedEdits ||
-              (yield self.confirmLeaving()))
-          ) {
-            self.recoverPage();
-          }
-        }
-      }),
-
-      /** Shows the offline state if the wiki's own error page means that. */
-      checkErrorPage: flow(function* (url) {
-        try {
-          yield wikiBridge.sendRequest('getUser');
-        } catch ({code}) {
-          const {wikiView} = self;
-          if (code === 'offline' && wikiView.url === url && !wikiView.failure) {
-            wikiView.setFailure({code, url});
-          }
         }
       }),
 
@@ -224,15 +192,7 @@ export const WikiNavigation = types
       }),
 
       startSubscriptions() {
-        const {wikiView} = self;
-        return [
-          wikiBridge.addListener('pullReleased', self.reloadPage),
-          systemApi.addAppStateListener('active', self.checkBridge),
-          reaction(
-            () => wikiView.pageState?.layout === 'error-page' && wikiView.url,
-            errorPageUrl => errorPageUrl && self.checkErrorPage(errorPageUrl),
-          ),
-        ];
+        return [wikiBridge.addListener('pullReleased', self.reloadPage)];
       },
     };
   });

@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {getEnv, types} from 'mobx-state-tree';
+import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {t} from '../locales';
 import {isWebUrl, parseUrl, parseWikiUrl} from '../utils/wiki_url';
 
@@ -83,8 +83,11 @@ export const WikiView = types
   .actions(self => {
     const {wikiBridge} = getEnv(self);
     return {
-      /** Replaces the web view with a new one that loads `url`. */
-      mountWebView(url) {
+      /** Replaces the web view with a new one that loads `requestedUrl`. */
+      mountWebView(requestedUrl) {
+        const url = getRoot(self).webLinks.isBodyUrl(requestedUrl)
+          ? requestedUrl.split('?')[0]
+          : requestedUrl;
         wikiBridge.disconnectDocument();
         self.source = {key: (self.source?.key ?? 0) + 1, uri: url};
         self.url = url;

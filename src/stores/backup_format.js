@@ -76,13 +76,13 @@ function findListError(records, listName, root) {
   if (!Array.isArray(records)) {
     return t('backup.invalidSection', {section});
   }
-  const problem = root[listName].findInvalidRecord(records);
+  const invalidRecord = root[listName].findInvalidRecord(records);
   return (
-    problem &&
+    invalidRecord &&
     t('backup.invalidRecord', {
       section,
-      position: problem.index + 1,
-      cause: problem.message,
+      position: invalidRecord.index + 1,
+      cause: invalidRecord.message,
     })
   );
 }

@@ -127,7 +127,7 @@ export function createRecordList(
             self.moveRecord(id, index);
           }
         }
-        getRoot(self).toasts.showOffer(message, {
+        getRoot(self).toasts.showTimedToast('undo', message, {
           label: t('common.undo'),
           onPress: restoreRecord,
         });

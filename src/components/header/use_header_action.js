@@ -19,7 +19,8 @@ export function useHeaderAction({label, icon, isBusy, disabled, onPress}) {
         icon={icon}
         isBusy={isBusy}
         disabled={disabled}
-        onPress={() => onPressRef.current()}
+        // A screen that is closing can still receive the second of two taps.
+        onPress={() => navigation.isFocused() && onPressRef.current()}
       />
     );
     navigation.setOptions({headerRight: () => button});

@@ -40,7 +40,9 @@ export const WaitingNote = observer(function WaitingNote({note}) {
           label={t('common.retry')}
           isBusy={isSending}
           onPress={() =>
-            code === 'otherAccount' ? outbox.adoptNote(id) : outbox.sendNotes()
+            code === 'otherAccount'
+              ? outbox.reassignNoteAccount(id)
+              : outbox.sendNotes()
           }
         />
         <TextButton

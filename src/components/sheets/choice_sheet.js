@@ -9,6 +9,7 @@ import {useBackButton} from '../hooks/use_back_button';
 import {createStyleHook} from '../hooks/use_theme';
 import {Section} from '../layout/section';
 import {AppText} from '../text/app_text';
+import {useModalAccessibility} from './sheet_host';
 
 /**
  * A sheet that closes with one choice. `groups` is an array of sections, each an
@@ -23,6 +24,7 @@ export function ChoiceSheet({title, groups, children}) {
   );
   // The library's own handler stays registered after a rotation.
   useBackButton(closeSheet);
+  useModalAccessibility();
 
   return (
     <ActionSheet
@@ -32,10 +34,7 @@ export function ChoiceSheet({title, groups, children}) {
       keyboardHandlerEnabled={false}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}>
-      <View
-        accessibilityViewIsModal
-        onAccessibilityEscape={() => closeSheet()}
-        style={styles.body}>
+      <View onAccessibilityEscape={() => closeSheet()} style={styles.body}>
         <View style={styles.header}>
           <AppText
             role="heading"

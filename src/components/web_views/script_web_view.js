@@ -29,9 +29,9 @@ export function ScriptWebView({runner}) {
         {...COMMON_PROPS}
         onShouldStartLoadWithRequest={isSandboxDocument}
         onMessage={event => connection.receiveMessage(event.nativeEvent.data)}
-        onError={connection.close}
-        onContentProcessDidTerminate={connection.close}
-        onRenderProcessGone={connection.close}
+        onError={connection.closeConnection}
+        onContentProcessDidTerminate={connection.closeConnection}
+        onRenderProcessGone={connection.closeConnection}
         // iOS ignores a tap on the status bar while two views can scroll to top.
         scrollEnabled={false}
       />

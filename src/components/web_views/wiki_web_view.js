@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {WebView} from 'react-native-webview';
 import {useStore} from '../hooks/use_store';
@@ -11,7 +11,7 @@ function renderNothing() {
 }
 
 export const WikiWebView = observer(function WikiWebView() {
-  const {settings, webLinks, wikiNavigation, wikiView} = useStore();
+  const {settings, webLinks, wikiRecovery, wikiView} = useStore();
   const styles = useStyles();
   const {source} = wikiView;
   if (!source) {
@@ -22,6 +22,10 @@ export const WikiWebView = observer(function WikiWebView() {
     // This replaces the library's error view with `FailureView`.
     event.preventDefault();
     wikiView.handleLoadError(event.nativeEvent);
+    // Android has replaced the document with an error page; iOS keeps it.
+    if (Platform.OS === 'android') {
+      wikiView.bridge.disconnectDocument();
+    }
   }
 
   // iOS has cancelled the load, and reports no end for it.
@@ -58,8 +62,8 @@ export const WikiWebView = observer(function WikiWebView() {
         onLoadEnd={event => wikiView.handleLoadEnd(event.nativeEvent)}
         onError={handleError}
         onHttpError={event => wikiView.handleHttpError(event.nativeEvent)}
-        onContentProcessDidTerminate={() => wikiNavigation.recoverPage()}
-        onRenderProcessGone={() => wikiNavigation.recoverPage()}
+        onContentProcessDidTerminate={() => wikiRecovery.recoverPage()}
+        onRenderProcessGone={() => wikiRecovery.recoverPage()}
       />
     </View>
   );

@@ -11,7 +11,7 @@ export const QuickNoteScreen = observer(function QuickNoteScreen({navigation}) {
   useHeaderAction({
     label: t('common.save'),
     disabled: !draft.hasText,
-    onPress: () => draft.hasText && draft.saveDraft() && navigation.goBack(),
+    onPress: () => draft.saveDraft() && navigation.goBack(),
   });
   return (
     <Screen avoidsKeyboard footer={<DestinationBar />}>
