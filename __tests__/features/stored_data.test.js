@@ -19,8 +19,8 @@ test('version 1 data opens whole', async () => {
   await launchApp({isFreshInstall: true});
   await app.store.pageIndex.loadPages();
 
-  const {pageIndex, ...stores} = getSnapshot(app.store);
-  const nodes = {...stores, indexedPages: pageIndex.pagesByKey};
+  const indexedPages = Object.fromEntries(app.store.pageIndex.pagesByKey);
+  const nodes = {...getSnapshot(app.store), indexedPages};
   for (const [key, {value}] of Object.values(storedDatabases).flatMap(
     Object.entries,
   )) {

@@ -6,9 +6,9 @@ import {getPageKey} from '../utils/page_title';
 import {createSerialQueue} from '../utils/serial_queue';
 import {IndexedPage} from './models/IndexedPage';
 import {createTimestamp} from './models/field_types';
-import {loadSnapshots, observeSnapshots} from './snapshots';
 
 const MAX_PAGE_COUNT = 2000;
+const KEY_PREFIX = 'indexedPages/';
 
 function buildSearchEntry({project, title}) {
   const url = buildAppLink({action: 'open', project, page: title});
@@ -17,7 +17,10 @@ function buildSearchEntry({project, title}) {
 
 /** The titles of recently opened pages, mirrored into the OS's search index. */
 export const PageIndex = types
-  .model('PageIndex', {pagesByKey: types.map(IndexedPage)})
+  .model('PageIndex')
+  // Each change replaces the `Map`. An observable entry for each page would
+  // make every load and sort many times slower.
+  .volatile(() => ({pagesByKey: new Map()}))
   .views(self => ({
     /** Returns the pages in ascending order of the timestamp `fieldName`. */
     sortPages(fieldName) {
@@ -54,15 +57,33 @@ export const PageIndex = types
     }
 
     async function readPages() {
-      const nodes = {indexedPages: self.pagesByKey};
-      const {unreadableCount} = await loadSnapshots(pageIndexStorage, nodes);
-      getRoot(self).persistence.reportUnreadable(unreadableCount);
-      observeSnapshots(pageIndexStorage, nodes, () =>
-        pageIndexStorage.flushValues().catch(reportFailure),
+      const {entries, unreadableCount} = await pageIndexStorage.readEntries(
+        (key, value) => key.startsWith(KEY_PREFIX) && IndexedPage.is(value),
       );
+      self.setPages(
+        entries.map(([key, page]) => [key.slice(KEY_PREFIX.length), page]),
+      );
+      getRoot(self).persistence.reportUnreadable(unreadableCount);
+    }
+
+    /** Stores `indexedPage` under the key of `page`. Null deletes the key. */
+    function writePage(page, indexedPage) {
+      const key = getPageKey(page);
+      const pagesByKey = new Map(self.pagesByKey);
+      if (indexedPage) {
+        pagesByKey.set(key, indexedPage);
+      } else {
+        pagesByKey.delete(key);
+      }
+      self.pagesByKey = pagesByKey;
+      pageIndexStorage.stageValue(KEY_PREFIX + key, indexedPage);
+      pageIndexStorage.flushValues().catch(reportFailure);
     }
 
     return {
+      setPages(entries) {
+        self.pagesByKey = new Map(entries);
+      },
       /** Reads the stored pages on first use, which is after start-up. */
       loadPages() {
         loadPromise ??= readPages().catch(reportFailure);
@@ -74,7 +95,7 @@ export const PageIndex = types
         if (title !== indexedPage.title || project !== indexedPage.project) {
           self.removePage(indexedPage);
         }
-        self.pagesByKey.set(getPageKey(indexedPage), indexedPage);
+        writePage(indexedPage, indexedPage);
         addToSystemIndex([indexedPage]);
       },
       recordOpening({project, title}) {
@@ -87,7 +108,7 @@ export const PageIndex = types
       recordCheck(page) {
         const indexedPage = self.findPage(page);
         if (indexedPage) {
-          self.pagesByKey.set(getPageKey(page), {
+          writePage(page, {
             ...indexedPage,
             lastCheckedAt: createTimestamp(),
           });
@@ -96,7 +117,7 @@ export const PageIndex = types
       removePage(page) {
         const indexedPage = self.findPage(page);
         if (indexedPage) {
-          self.pagesByKey.delete(getPageKey(page));
+          writePage(page, null);
           const {url} = buildSearchEntry(indexedPage);
           updateSystemIndex(() => nativeApi.removeIndexedPages([url]));
         }
@@ -111,7 +132,7 @@ export const PageIndex = types
       },
       clearPages: flow(function* () {
         yield self.loadPages();
-        self.pagesByKey.clear();
+        self.setPages([]);
         yield enqueueUpdate(() => nativeApi.removeAllIndexedPages());
         yield pageIndexStorage.clearValues();
       }),
