@@ -1,6 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import fc from 'fast-check';
-import {parseBackup, readBackupContents} from '../../src/stores/backup_format';
+import {
+  BACKUP_LIST_NAMES,
+  parseBackup,
+  readBackupContents,
+} from '../../src/stores/backup_format';
 import backup from '../fixtures/backup_v1.json';
 import {app, buildPagePin, launchApp, restartApp} from '../support/app';
 import {answerAlert, pressButton, waitForToast} from '../support/controls';
@@ -91,7 +95,7 @@ test.each([
   [
     'has an invalid setting',
     changeBackup({settings: {userAgent: 1}}),
-    /“Settings” is missing or damaged/,
+    /the setting “userAgent” has an invalid value/,
   ],
   [
     'has a non-web link pin',
@@ -163,17 +167,9 @@ test('any string is refused with a message', () => {
 });
 
 test('a backup with any one field replaced is either refused or applied', () => {
-  const listNames = [
-    'pins',
-    'templates',
-    'snippets',
-    'phrases',
-    'toolButtons',
-    'menuItems',
-  ];
   const paths = [
     ...Object.keys(backup.settings).map(name => [copy => copy.settings, name]),
-    ...listNames.flatMap(listName =>
+    ...BACKUP_LIST_NAMES.flatMap(listName =>
       Object.keys(backup[listName].at(-1)).map(name => [
         copy => copy[listName].at(-1),
         name,

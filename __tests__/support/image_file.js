@@ -33,7 +33,7 @@ export function writeImageFile(path, image) {
   return header.length + padding.length;
 }
 
-export function parseImageBytes(bytes) {
+function parseImageBytes(bytes) {
   return JSON.parse(bytes.subarray(0, bytes.indexOf('\n')).toString());
 }
 

@@ -334,6 +334,8 @@ export const en = {
     notBackup: 'Nothing was imported: the file is not a Kaishi backup.',
     newerVersion:
       'Nothing was imported: the file comes from a newer Kaishi. Update the app first.',
+    invalidSetting:
+      'Nothing was imported: the setting “{{name}}” has an invalid value.',
     invalidSection:
       'Nothing was imported: “{{section}}” is missing or damaged in the file.',
     invalidRecord:

@@ -335,6 +335,8 @@ export const ja = {
     notBackup: '読み込めませんでした。Kaishiのバックアップではありません。',
     newerVersion:
       '読み込めませんでした。新しいバージョンのKaishiで作成されたファイルです。先にアプリを更新してください。',
+    invalidSetting:
+      '読み込めませんでした。設定「{{name}}」の値が正しくありません。',
     invalidSection:
       '読み込めませんでした。ファイルの「{{section}}」がないか、破損しています。',
     invalidRecord:

@@ -11,12 +11,12 @@ function removeDuplicatePages(pages) {
 }
 
 function createPageSearch(pages) {
-  const index = createTitleIndex(
+  const titleIndex = createTitleIndex(
     pages.map(page => page.searchText ?? page.title),
   );
   return query =>
-    searchTitleIndex(index, query, RESULT_LIMIT).map(
-      position => pages[position],
+    searchTitleIndex(titleIndex, query, RESULT_LIMIT).map(
+      index => pages[index],
     );
 }
 

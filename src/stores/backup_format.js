@@ -62,13 +62,13 @@ function findHeaderError(backup) {
 }
 
 function findSettingsError({settings}, root) {
-  const isValid =
-    isObject(settings) &&
-    settings.projectName !== '' &&
-    getType(root.settings).is(pickSettings(settings));
-  return isValid
-    ? null
-    : t('backup.invalidSection', {section: t('settings.title')});
+  if (!isObject(settings) || settings.projectName === '') {
+    return t('backup.invalidSection', {section: t('settings.title')});
+  }
+  const invalidName = Object.keys(pickSettings(settings)).find(
+    name => !getType(root.settings).is({[name]: settings[name]}),
+  );
+  return invalidName && t('backup.invalidSetting', {name: invalidName});
 }
 
 function findListError(records, listName, root) {

@@ -18,10 +18,12 @@ export function countCodePoints(text) {
 
 /** Shortens `text` to `maxLength` code points, the ellipsis included. */
 export function truncateText(text, maxLength) {
-  if (countCodePoints(text) <= maxLength) {
+  // A code point has at most two units, so a huge text is never split whole.
+  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
+  if (codePoints.length <= maxLength) {
     return text;
   }
-  const prefix = Array.from(text).slice(0, maxLength).join('');
+  const prefix = codePoints.slice(0, maxLength).join('');
   return `${splitCharacters(prefix).slice(0, -1).join('')}…`;
 }
 

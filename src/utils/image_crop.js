@@ -1,4 +1,4 @@
-export const MAX_IMAGE_EDGE = 4096;
+const MAX_IMAGE_EDGE = 4096;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 
 const ASPECT_RATIOS = {

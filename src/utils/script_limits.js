@@ -1,6 +1,7 @@
 // What a user script may produce. The Worker applies these rules so that an
 // invalid call throws at its call site. React Native applies them again,
 // because a script can tamper with its Worker. Lengths are in UTF-16 units.
+import {truncateText} from './characters';
 import {findTitleError, MAX_TITLE_LENGTH} from './page_title';
 import {MAX_INSERT_LENGTH} from './text';
 
@@ -32,14 +33,6 @@ const TITLE_REQUIREMENTS = {
   titleIcon: 'must not end with ".icon"',
   titleReserved: 'must not be a reserved name',
 };
-
-function truncateText(text, maxLength) {
-  if (text.length <= maxLength) {
-    return text;
-  }
-  // The cut can split a surrogate pair.
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
 
 function inspectValue(value) {
   try {

@@ -2,7 +2,7 @@ const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 
 /** Removes the differences of case, character width and kana type. */
-export function foldText(text) {
+function foldText(text) {
   return text
     .normalize('NFKC')
     .toLowerCase()

@@ -13,7 +13,7 @@ import {waitForSave} from './commands/saving';
 import {applyScriptEdits, getScriptContext} from './commands/script_edits';
 import {scrollPage} from './commands/scrolling';
 import {expandSnippet, setSnippets} from './commands/snippets';
-import {getText, insertText, replaceLine} from './commands/text';
+import {getText, insertText} from './commands/text';
 import {loadTitles, searchTitles} from './commands/title_search';
 import {createEditHandler, createQueuedHandler} from './editor/edit_queue';
 import {clearFind, findText, stepFind} from './find/find_session';
@@ -29,7 +29,6 @@ import {
 // Each handler is called with `(payload, deadline)`.
 const REQUEST_HANDLERS = {
   insert: createEditHandler(insertText),
-  replaceLine: createEditHandler(replaceLine),
   moveLines: createEditHandler(moveLines),
   changeIndent: createEditHandler(changeIndent),
   toggleQuote: createEditHandler(toggleQuote),

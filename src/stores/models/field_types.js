@@ -3,7 +3,7 @@ import {isProjectName} from '../../utils/wiki_url';
 
 /** An ISO 8601 date and time. */
 export const Timestamp = types.refinement(types.string, text =>
-  /^\d{4}-\d\d-\d\dT[\d:.+Z-]{5,24}$/.test(text),
+  /^\d{4}-\d\d-\d\d[T ][\d:.+Z-]{5,24}$/.test(text),
 );
 
 export const ProjectName = types.refinement(types.string, isProjectName);

@@ -1,11 +1,8 @@
 import {readEditor} from '../editor/focus';
-import {createRange, getLineEnd, getTexts, mapRange} from '../editor/positions';
-import {canType, selectRange} from '../editor/selection';
-import {assertBodyLine, findUnchangedLines} from '../editor/verification';
+import {createRange, getTexts} from '../editor/positions';
 import {
   prepareInsertion,
   replaceRange,
-  spliceLines,
   writeLastLines,
 } from '../editor/writing';
 import {assertPageLayout, readPage} from '../site/cosense_api';
@@ -28,21 +25,5 @@ export async function insertText({
     await replaceRange(page, range, insertion);
   } else if (text !== '') {
     await writeLastLines(page, insertion);
-  }
-}
-
-export async function replaceLine({lineId, expectedText, text}) {
-  const texts = prepareInsertion({text}).text.split('\n');
-  const {page, selection} = readEditor();
-  const index = findUnchangedLines(page, [{id: lineId, text: expectedText}]);
-  assertBodyLine(index);
-  const writtenPage = await spliceLines(page, {index, count: 1, texts});
-  const addedCount = texts.length - 1;
-  const shiftPosition = ({line, offset}) =>
-    line === index
-      ? getLineEnd(writtenPage.lines, index + addedCount)
-      : {line: line > index ? line + addedCount : line, offset};
-  if (selection !== null && canType()) {
-    await selectRange(writtenPage, mapRange(selection, shiftPosition));
   }
 }

@@ -32,8 +32,8 @@ export function searchTitles({project, query, limit}) {
       `The titles of "${project}" are not loaded`,
     );
   }
-  const {index} = cache;
-  return searchTitleIndex(index, query, limit).map(
-    position => index.titles[position],
+  const titleIndex = cache.index;
+  return searchTitleIndex(titleIndex, query, limit).map(
+    index => titleIndex.titles[index],
   );
 }

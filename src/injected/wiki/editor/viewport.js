@@ -3,7 +3,7 @@ import {getNavbarBottom} from '../site/editor_dom';
 const SCROLL_MARGIN = 16;
 
 /** Returns the part of the viewport that no bar or keyboard covers. */
-export function getVisibleBounds() {
+function getVisibleBounds() {
   const {offsetTop, height} = window.visualViewport;
   return {
     top: Math.max(offsetTop, getNavbarBottom()),

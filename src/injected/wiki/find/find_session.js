@@ -63,9 +63,9 @@ function followPage() {
 
 // The DOM changes for edits, and also when the caret reveals a line's source.
 function watchLayout() {
-  const redraw = () => drawHighlights(session);
+  const redrawHighlights = () => drawHighlights(session);
   const mutationObserver = new MutationObserver(followPage);
-  const resizeObserver = new ResizeObserver(redraw);
+  const resizeObserver = new ResizeObserver(redrawHighlights);
   const linesElement = getLinesElement();
   if (linesElement) {
     mutationObserver.observe(linesElement, {
@@ -75,11 +75,11 @@ function watchLayout() {
     });
     resizeObserver.observe(linesElement);
   }
-  window.addEventListener('scroll', redraw, true);
+  window.addEventListener('scroll', redrawHighlights, true);
   return function stopWatching() {
     mutationObserver.disconnect();
     resizeObserver.disconnect();
-    window.removeEventListener('scroll', redraw, true);
+    window.removeEventListener('scroll', redrawHighlights, true);
   };
 }
 
