@@ -1,12 +1,15 @@
-import {DevSettings} from 'react-native';
 import {loadDevelopmentServices} from '../../dev/services';
 import {ImageUploader} from '../../src/api/ImageUploader';
 import {WIKI_ORIGINS} from '../../src/utils/wiki_url';
 
-const menuItems = new Map();
+const mockMenuItems = new Map();
 
-DevSettings.addMenuItem = (title, onPress) => menuItems.set(title, onPress);
-DevSettings.reload = () => menuItems.clear();
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
+  default: {
+    addMenuItem: (title, onPress) => mockMenuItems.set(title, onPress),
+    reload: () => mockMenuItems.clear(),
+  },
+}));
 
 test('a debug build starts on the fake wiki', async () => {
   const {wikiOrigins} = await loadDevelopmentServices();
@@ -17,7 +20,7 @@ test('a debug build starts on the fake wiki', async () => {
 test("the developer menu selects the fake uploader's failure", async () => {
   const {imageUploader} = await loadDevelopmentServices();
 
-  menuItems.get('Fake upload: refusal')();
+  mockMenuItems.get('Fake upload: refusal')();
 
   await expect(
     imageUploader.upload('file:///a.jpg', 'image/jpeg'),
@@ -27,7 +30,7 @@ test("the developer menu selects the fake uploader's failure", async () => {
 test('the developer menu switches to the real wiki and uploader', async () => {
   await loadDevelopmentServices();
 
-  await menuItems.get('Use the real wiki')();
+  await mockMenuItems.get('Use the real wiki')();
 
   expect(await loadDevelopmentServices()).toMatchObject({
     wikiOrigins: WIKI_ORIGINS,

@@ -85,3 +85,12 @@ test('offline, a pin shows the offline state, and Retry opens it', async () => {
   await waitForPage('Plan');
   expect(await readEditorLines()).toEqual(['Plan', 'text']);
 });
+
+test('after the session expires, a pin offers Sign in', async () => {
+  await launchWithPins(buildPagePin('Plan'));
+  wiki.expireSessions();
+
+  await pressButton('Pinboard', 'Plan', 'Sign in');
+
+  expect(await screen.findByText(/new-login notice/)).toBeOnTheScreen();
+});

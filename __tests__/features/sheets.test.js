@@ -7,6 +7,7 @@ import {
   getEditorTab,
   launchEditing,
   readEditorLines,
+  tapLineEnd,
   waitForNewDocument,
   waitForPage,
 } from '../support/wiki';
@@ -52,10 +53,10 @@ test('a double tap on a button with a sheet does not block the toolbar', async (
   await pressTwice('Stock phrases');
   await pressButton('Close');
 
-  await waitFor(() => {
-    screen.queryAllByText('Thanks').forEach(cell => fireEvent.press(cell));
-    return expect(readEditorLines()).resolves.toContain('text!');
-  });
+  await tapLineEnd(1);
+  await pressButton('Indent');
+
+  await expectSavedPage(['Ideas', ' text']);
 });
 
 test('a sheet stays usable when the sheet below it closes', async () => {

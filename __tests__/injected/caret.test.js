@@ -71,7 +71,7 @@ describe('scrolling', () => {
 
   test('the caret stays visible when the window shrinks', async () => {
     await session.browser.setWindowHeight(700);
-    await session.placeCaret({line: 50, char: 0});
+    await session.setCaretPosition({line: 50, char: 0});
     await session.browser.setWindowHeight(280);
     await session.waitInPage(() => window.innerHeight <= 280);
     await session.waitForFrames();

@@ -44,7 +44,7 @@ test.each([[['Ti|tle', 'ab']], [['^Title', 'a|b']]])(
 test('deleteRange removes the copied text after the caret has moved', async () => {
   await session.openPage(['Title', 'a^b|c', 'def']);
   const {range} = await session.sendRequest('getCopyRange');
-  await session.placeCaret({line: 2, char: 2});
+  await session.setCaretPosition({line: 2, char: 2});
   await session.sendRequest('deleteRange', {range});
   expect(await session.getLines()).toEqual(['Title', 'ac', 'def']);
 });

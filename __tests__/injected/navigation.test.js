@@ -44,7 +44,7 @@ test('edits work after going from a page to the list and to another page', async
   await session.waitForState({layout: 'list', pageId: null, hasFocus: false});
   await session.clickElement('a[href="/demo/Other_page"]');
   await session.waitForState({title: 'Other page', documentId});
-  await session.placeCaret({line: 1, char: 0});
+  await session.setCaretPosition({line: 1, char: 0});
   await session.sendRequest('moveLines', {unit: 'line', direction: 'down'});
   expect(await session.getLines()).toEqual(['Other page', 'b', 'a']);
 });

@@ -68,7 +68,7 @@ describe('moveLines', () => {
       async (body, caretIndex, commands) => {
         const title = `Outline ${++runCount}`;
         const {pageId} = await session.openPage([title, ...body]);
-        await session.placeCaret({
+        await session.setCaretPosition({
           line: caretIndex % (body.length + 1),
           char: 0,
         });

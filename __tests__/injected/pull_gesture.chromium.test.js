@@ -59,7 +59,7 @@ test('a drag in a scrolled element is not a pull', async () => {
 });
 
 test('the gesture is off while the editor has the focus', async () => {
-  await session.placeCaret({line: 1, char: 0});
+  await session.setCaretPosition({line: 1, char: 0});
   expect(await dragFinger({y: 200})).toEqual([]);
 });
 

@@ -4,6 +4,7 @@ test.each([
   ['f()', 'f(‘)', "f(')"],
   ['"a', '"a”', '"a"'],
   ['i-;', 'i—;', 'i--;'],
+  ['f(abc)', 'f(“)', 'f(")'],
 ])(
   'a keystroke that turns %j into %j gives %j',
   (previousText, text, expected) => {

@@ -5,7 +5,13 @@ import {AppError} from '../utils/app_error';
 import {expandPlaceholders} from '../utils/placeholders';
 import {createSerialQueue} from '../utils/serial_queue';
 import {MAX_INSERT_LENGTH, normalizeLineBreaks} from '../utils/text';
-import {getCommand} from './commands';
+import {TOOLBAR_COMMAND_KEYS, getCommand} from './commands';
+
+// Edits run in the order of their presses. Nothing that shows a system screen is
+// queued: iOS can close one, such as the share sheet, with no result.
+function isQueuedCommand({builtinKey, waitsForUser}) {
+  return TOOLBAR_COMMAND_KEYS.includes(builtinKey) && !waitsForUser;
+}
 
 /**
  * Runs commands. `page` is `WikiView.page` at the time of the press, so an edit
@@ -24,13 +30,16 @@ export const Editor = types
         const root = getRoot(self);
         const {page} = root.wikiView;
         const command = getCommand(builtinKey);
+        function runAction() {
+          if (!command.keepsSelecting) {
+            self.setSelecting(false);
+          }
+          return command.runAction(root, page);
+        }
         try {
-          yield enqueueCommand(() => {
-            if (!command.keepsSelecting) {
-              self.setSelecting(false);
-            }
-            return command.runAction(root, page);
-          });
+          yield isQueuedCommand(command)
+            ? enqueueCommand(runAction)
+            : Promise.resolve(runAction());
           return true;
         } catch (error) {
           root.toasts.showError(error);

@@ -51,8 +51,14 @@ const TOOLBAR_COMMANDS = {
   paste: {runAction: ({editor}, page) => editor.pasteClipboard(page)},
   bold: {runAction: createWrapAction('[* ', ']')},
   code: {runAction: createWrapAction('`', '`')},
-  image: {runAction: ({images}, page) => images.addImage(page)},
-  phrases: {runAction: ({editor}, page) => editor.insertPhrase(page)},
+  image: {
+    waitsForUser: true,
+    runAction: ({images}, page) => images.addImage(page),
+  },
+  phrases: {
+    waitsForUser: true,
+    runAction: ({editor}, page) => editor.insertPhrase(page),
+  },
   expandSnippet: {runAction: ({editor}, page) => editor.expandSnippet(page)},
   date: {
     runAction: ({editor}, page) =>

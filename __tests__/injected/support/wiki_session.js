@@ -93,7 +93,7 @@ class WikiSession {
     const caret = findMarker(markedLines, '|');
     const anchor = findMarker(markedLines, '^');
     if (caret) {
-      await this.placeCaret(anchor ?? caret);
+      await this.setCaretPosition(anchor ?? caret);
       await this.moveCaretByKeys(caret, 'Shift+');
     }
     return state;
@@ -112,7 +112,7 @@ class WikiSession {
   }
 
   /** Uses a real click and real keys. */
-  async placeCaret(point) {
+  async setCaretPosition(point) {
     await this.browser.clickPoint(await this.evaluate(locatePoint, point));
     await this.waitInPage(() => window.cosense.Page.cursor.hasFocus);
     await this.moveCaretByKeys(point);

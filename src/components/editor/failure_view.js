@@ -13,14 +13,20 @@ export const FailureView = observer(function FailureView() {
   if (!failure) {
     return null;
   }
+  const actionProps =
+    failure.code === 'signedOut'
+      ? {
+          actionLabel: t('common.signIn'),
+          onAction: wikiNavigation.openLoginPage,
+        }
+      : {actionLabel: t('common.retry'), onAction: wikiNavigation.reloadPage};
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor: background}]}>
       <MessageView
         icon={failure.code === 'offline' ? 'offline' : 'warning'}
         title={t('editor.failureTitle')}
         message={`${describeError(failure)}\n\n${t('editor.failureHint')}`}
-        actionLabel={t('common.retry')}
-        onAction={wikiNavigation.reloadPage}
+        {...actionProps}
       />
     </View>
   );

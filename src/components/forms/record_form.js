@@ -1,8 +1,9 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {t} from '../../locales';
 import {hasErrors} from '../../stores/models/field_rules';
 import {Cell} from '../cells/cell';
 import {useHeaderAction} from '../header/use_header_action';
+import {useCloseScreen} from '../hooks/use_close_screen';
 import {Section} from '../layout/section';
 import {FormLayout} from './form_layout';
 import {useForm} from './use_form';
@@ -20,12 +21,12 @@ export function RecordForm({
   saveRecord = form.list.saveRecord,
   children,
 }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {id} = form.values;
 
   function closeForm() {
     form.allowClosing();
-    navigation.goBack();
+    closeScreen();
   }
 
   function handleSave() {

@@ -1,14 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {t} from '../../locales';
 import {IconButton} from '../buttons/icon_button';
+import {useCloseScreen} from '../hooks/use_close_screen';
 
 export function CloseButton() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
-    <IconButton
-      icon="close"
-      label={t('common.close')}
-      onPress={() => navigation.goBack()}
-    />
+    <IconButton icon="close" label={t('common.close')} onPress={closeScreen} />
   );
 }

@@ -1,5 +1,4 @@
-import {useEffect} from 'react';
-import {Keyboard, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {t} from '../../locales';
 import {getCommand} from '../../stores/commands';
@@ -7,19 +6,7 @@ import {useStore} from '../hooks/use_store';
 import {createStyleHook} from '../hooks/use_theme';
 import {AppText} from '../text/app_text';
 import {ToolbarButton} from './toolbar_button';
-
-// Android's back button hides the keyboard but leaves the editor focused.
-function useBlurOnKeyboardHide(wikiView) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      wikiView.notifyPage('blurEditor'),
-    );
-    return () => subscription.remove();
-  }, [wikiView]);
-}
+import {useBlurOnKeyboardHide} from './use_blur_on_keyboard_hide';
 
 export const Toolbar = observer(function Toolbar() {
   const {toolButtons, wikiView} = useStore();

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {t} from '../../locales';
 import {revertSmartPunctuation} from '../../utils/smart_punctuation';
 import {TextField} from '../forms/text_field';
@@ -8,6 +9,14 @@ import {ScriptTest} from './script_test';
 /** The script editor of a tool button, which has a glyph, or a menu item. */
 export function ScriptFields({form}) {
   const hasGlyph = 'glyph' in form.values;
+
+  function handleChangeScript(text) {
+    const {script} = form.values;
+    form.setValue(
+      'script',
+      Platform.OS === 'ios' ? revertSmartPunctuation(script, text) : text,
+    );
+  }
 
   function handleExample(example) {
     form.setValue('script', example.script);
@@ -35,12 +44,7 @@ export function ScriptFields({form}) {
         label={t('scripts.codeField')}
         placeholder="porter.insert('Hello')"
         {...form.getTextProps('script')}
-        onChangeText={text =>
-          form.setValue(
-            'script',
-            revertSmartPunctuation(form.values.script, text),
-          )
-        }
+        onChangeText={handleChangeScript}
       />
       <ScriptTest script={form.values.script} />
       <ExampleList

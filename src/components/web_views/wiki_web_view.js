@@ -28,6 +28,14 @@ export const WikiWebView = observer(function WikiWebView() {
     }
   }
 
+  function handleProgress({nativeEvent: {progress}}) {
+    wikiView.setLoadProgress(progress);
+    // This is Android's only event at the end of a load that became a download.
+    if (Platform.OS === 'android' && progress === 1 && wikiView.pageState) {
+      wikiView.handleLoadEnd({url: wikiView.url});
+    }
+  }
+
   // iOS has cancelled the load, and reports no end for it.
   function handleDownload({nativeEvent}) {
     wikiView.handleLoadEnd({url: wikiView.url});
@@ -56,9 +64,7 @@ export const WikiWebView = observer(function WikiWebView() {
         onOpenWindow={event => webLinks.followLink(event.nativeEvent.targetUrl)}
         onFileDownload={handleDownload}
         onNavigationStateChange={wikiView.handleNavigationState}
-        onLoadProgress={event =>
-          wikiView.setLoadProgress(event.nativeEvent.progress)
-        }
+        onLoadProgress={handleProgress}
         onLoadEnd={event => wikiView.handleLoadEnd(event.nativeEvent)}
         onError={handleError}
         onHttpError={event => wikiView.handleHttpError(event.nativeEvent)}

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Platform} from 'react-native';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CloseButton} from '../../components/header/close_button';
@@ -33,7 +34,9 @@ const GUIDE_OPTIONS = {
   animation: 'fade',
 };
 const MODAL_OPTIONS = {
-  presentation: 'modal',
+  // An iPad sheet floats, but `Screen` must end at the window's bottom edge.
+  // Unlike `fullScreenModal`, this keeps the editor's web view in the window.
+  presentation: Platform.isPad ? 'transparentModal' : 'modal',
   headerLeft: () => <CloseButton />,
 };
 

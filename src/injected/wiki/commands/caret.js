@@ -1,7 +1,7 @@
 import {AppError} from '../../../utils/app_error';
 import {readEditor, resumeEditing} from '../editor/focus';
 import {getLineEnd} from '../editor/positions';
-import {canType, placeCaret, selectRange} from '../editor/selection';
+import {canType, setCaretPosition, selectRange} from '../editor/selection';
 import {writeLastLines} from '../editor/writing';
 import {getSelectionPoints} from '../site/cosense_api';
 import {pressArrowKey} from '../site/editor_input';
@@ -26,7 +26,7 @@ export async function focusEditor() {
   if (selection !== null && selection.start.line > 0) {
     await selectRange(page, selection);
   } else if (page.lines.length > 1) {
-    await placeCaret(page, getLineEnd(page.lines, page.lines.length - 1));
+    await setCaretPosition(page, getLineEnd(page.lines, page.lines.length - 1));
   } else {
     await writeLastLines(page, {text: ''});
   }

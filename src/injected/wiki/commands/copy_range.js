@@ -7,7 +7,7 @@ import {
   getRangeLines,
   getRangeText,
 } from '../editor/positions';
-import {placeCaret} from '../editor/selection';
+import {setCaretPosition} from '../editor/selection';
 import {assertBodyLine, findUnchangedLines} from '../editor/verification';
 import {replaceRange} from '../editor/writing';
 import {readPage} from '../site/cosense_api';
@@ -39,7 +39,7 @@ async function deleteLine(page, index) {
   );
   const writtenPage = await replaceRange(page, range, {text: ''});
   if (index < writtenPage.lines.length) {
-    await placeCaret(writtenPage, {line: index, offset: 0});
+    await setCaretPosition(writtenPage, {line: index, offset: 0});
   }
 }
 

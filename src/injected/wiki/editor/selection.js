@@ -196,6 +196,6 @@ export async function selectRange(page, range) {
   return isSelected(anchor, head);
 }
 
-export function placeCaret(page, position) {
+export function setCaretPosition(page, position) {
   return selectRange(page, createRange(position));
 }

@@ -9,7 +9,7 @@ import {
   pressDeleteKey,
 } from '../site/editor_input';
 import {advancePosition, getTexts} from './positions';
-import {canType, placeCaret, selectRange} from './selection';
+import {canType, setCaretPosition, selectRange} from './selection';
 import {
   assertPageUnchanged,
   hasTexts,
@@ -110,15 +110,18 @@ async function writeRange(page, range, text) {
 
 // The text is already verified. Reporting a misplaced caret as a failure would
 // make the user repeat the edit.
-async function placeCaretInText(page, start, {text, cursorOffset}) {
-  await placeCaret(page, advancePosition(start, text.slice(0, cursorOffset)));
+async function setCaretInText(page, start, {text, cursorOffset}) {
+  await setCaretPosition(
+    page,
+    advancePosition(start, text.slice(0, cursorOffset)),
+  );
   return page;
 }
 
 /** Types `insertion.text` over `range`, as one undo step where the wiki allows. */
 export async function replaceRange(page, range, insertion) {
   const writtenPage = await writeRange(page, range, insertion.text);
-  return placeCaretInText(writtenPage, range.start, insertion);
+  return setCaretInText(writtenPage, range.start, insertion);
 }
 
 /** Writes `insertion.text` as whole lines, from `index` to the end of the page. */
@@ -130,5 +133,5 @@ export async function writeLastLines(
   const texts = insertion.text.split('\n');
   const count = Math.min(page.lines.length - index, texts.length);
   const writtenPage = await spliceLines(page, {index, count, texts});
-  return placeCaretInText(writtenPage, {line: index, offset: 0}, insertion);
+  return setCaretInText(writtenPage, {line: index, offset: 0}, insertion);
 }
