@@ -46,4 +46,6 @@ module.exports = {
   projects: [appProject, nodeProject],
   globalSetup: '<rootDir>/__tests__/support/global_setup.js',
   testTimeout: 60000,
+  // Jest's default leaves one core free, but these tests often wait for a browser.
+  maxWorkers: '100%',
 };
